@@ -10,6 +10,11 @@ export interface AppLifecycle {
   onChange(listener: (isForeground: boolean) => void): void;
 }
 
+export interface Connectivity {
+  /** Calls `listener` with the current state, and again on each change. */
+  onChange(listener: (isConnected: boolean) => void): void;
+}
+
 export type HapticPattern = 'selection' | 'impact' | 'success';
 
 export interface DeviceService {

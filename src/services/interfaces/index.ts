@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import type { RoadNetwork } from '../../domain/roads/types';
 import type { NotificationService, SpeechService } from './announcements';
 import type { PhotoCache, PlaceSource, SunSource } from './dataSources';
-import type { AppLifecycle, Clock, DeviceService, LinkingService } from './device';
+import type { AppLifecycle, Clock, Connectivity, DeviceService, LinkingService } from './device';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { PermissionService } from './permissions';
@@ -16,6 +16,8 @@ export interface StoreServices {
   clock: Clock;
   device: DeviceService;
   lifecycle: AppLifecycle;
+  /** Airplane mode is reported even while every cached area is fresh and no request fails. */
+  connectivity: Connectivity;
   keyValueStore: KeyValueStore;
   cache: CacheStore;
   files: FileStore;
