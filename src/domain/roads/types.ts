@@ -39,3 +39,30 @@ export interface RoadNetwork {
   findNearbyEdges(coordinate: Coordinate, radiusM: number): EdgeProjection[];
   findEdgesInBounds(bounds: Bounds): RoadEdge[];
 }
+
+/** A point on the network. An `EdgeProjection` is one. */
+export interface RoadPosition {
+  edge: RoadEdge;
+  /** Along the edge, from `fromNode`. */
+  offsetM: number;
+}
+
+/** A part of an edge. `toOffsetM` is below `fromOffsetM` when it runs toward `fromNode`. */
+export interface EdgeSpan {
+  edge: RoadEdge;
+  fromOffsetM: number;
+  toOffsetM: number;
+}
+
+export interface RoadEdgeFeature {
+  type: 'Feature';
+  properties: Omit<RoadEdge, 'index' | 'coordinates'>;
+  geometry: { type: 'LineString'; coordinates: Line };
+}
+
+/** The bundled GeoJSON that the road importer writes: one feature for each edge. */
+export interface RoadNetworkData {
+  type: 'FeatureCollection';
+  editionId: string;
+  features: readonly RoadEdgeFeature[];
+}

@@ -1,0 +1,12 @@
+import { buildRoadNetwork } from '../../scripts/roads/buildRoadNetwork';
+import type { SourceSegment } from '../../scripts/roads/draftEdge';
+import { createRoadNetwork } from '../../src/domain/roads/roadNetwork';
+import type { RoadNetwork } from '../../src/domain/roads/types';
+
+/**
+ * Builds a small network through the importer. A road that ends on another, or up to 150 m short
+ * of it, forms a junction; roads that only cross do not.
+ */
+export function createTestNetwork(roads: readonly SourceSegment[]): RoadNetwork {
+  return createRoadNetwork(buildRoadNetwork(roads));
+}

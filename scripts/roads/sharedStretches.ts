@@ -1,0 +1,68 @@
+import { getDistanceM } from '../../src/domain/geo/distance';
+import { getNodeCoordinate } from '../../src/domain/roads/roadGraph';
+import { findNodePath, type NodePath, type Terminals } from '../../src/domain/roads/shortestPath';
+import type { RoadEdge, RoadNetwork, RouteId } from '../../src/domain/roads/types';
+import { DisjointSets } from './disjointSets';
+
+const MAX_SHARED_STRETCH_M = 120_000;
+
+/** A path longer than `ratio × gap + slack` goes around the sea or an unbuilt section. */
+const MAX_DETOUR_RATIO = 2;
+const DETOUR_SLACK_M = 5000;
+
+/**
+ * The source stores a road that several routes share under one of them, so the others fall into
+ * pieces. Returns, for each edge that lies between two pieces of other routes, those routes.
+ */
+export function inferSharedRouteIds(network: RoadNetwork): Map<RoadEdge, RouteId[]> {
+  const routeIds = [...new Set(network.edges.map((edge) => edge.routeId))];
+  routeIds.sort((first, second) => Number(first) - Number(second));
+
+  const sharedRouteIdsByEdge = new Map<RoadEdge, RouteId[]>();
+  for (const routeId of routeIds) {
+    const links = linkPieces(network, findPieces(network, routeId));
+    for (const edge of new Set(links.flatMap((link) => link.spans.map((span) => span.edge)))) {
+      if (edge.routeId === routeId) continue;
+      sharedRouteIdsByEdge.set(edge, [...(sharedRouteIdsByEdge.get(edge) ?? []), routeId]);
+    }
+  }
+  return sharedRouteIdsByEdge;
+}
+
+/** Returns the nodes of each connected group of the edges stored under `routeId`. */
+function findPieces(network: RoadNetwork, routeId: RouteId): Terminals[] {
+  const edges = network.edges.filter((edge) => edge.routeId === routeId);
+  const connectedNodes = new DisjointSets();
+  for (const edge of edges) connectedNodes.mergeSets(edge.fromNode, edge.toNode);
+
+  const pieceByRoot = new Map<number, Map<number, number>>();
+  for (const { fromNode, toNode } of edges) {
+    const root = connectedNodes.findRoot(fromNode);
+    const piece = pieceByRoot.get(root) ?? new Map<number, number>();
+    pieceByRoot.set(root, piece.set(fromNode, 0).set(toNode, 0));
+  }
+  return [...pieceByRoot.values()];
+}
+
+/** Returns the minimum spanning forest of the direct paths between pieces (Kruskal's algorithm). */
+function linkPieces(network: RoadNetwork, pieces: readonly Terminals[]): NodePath[] {
+  const candidates = pieces.flatMap((fromPiece, fromIndex) =>
+    pieces.slice(0, fromIndex).flatMap((toPiece, toIndex) => {
+      const path = findNodePath(network, fromPiece, toPiece, MAX_SHARED_STRETCH_M);
+      return path && isDirectPath(network, path) ? [{ fromIndex, toIndex, path }] : [];
+    }),
+  );
+  const linkedPieces = new DisjointSets();
+  return candidates
+    .sort((first, second) => first.path.distanceM - second.path.distanceM)
+    .filter(({ fromIndex, toIndex }) => linkedPieces.mergeSets(fromIndex, toIndex))
+    .map(({ path }) => path);
+}
+
+function isDirectPath(network: RoadNetwork, { startNode, endNode, distanceM }: NodePath): boolean {
+  const gapM = getDistanceM(
+    getNodeCoordinate(network, startNode),
+    getNodeCoordinate(network, endNode),
+  );
+  return distanceM <= MAX_DETOUR_RATIO * gapM + DETOUR_SLACK_M;
+}

@@ -1,0 +1,62 @@
+import { getBoundsAround } from '../geo/distance';
+import type { Coordinate } from '../geo/types';
+import { measureVertexOffsetsM } from './lineMeasure';
+import { findNearestSegmentPoint, toEdgeProjection, type NearestSegmentPoint } from './projection';
+import { createSegmentIndex } from './segmentIndex';
+import type { RoadEdge, RoadEdgeFeature, RoadNetwork, RoadNetworkData } from './types';
+
+/** Indexes the importer's output. The edges share their coordinate arrays with `data`. */
+export function createRoadNetwork(data: RoadNetworkData): RoadNetwork {
+  const edges = data.features.map(toRoadEdge);
+  const edgesByNode = groupEdgesByNode(edges);
+  const segmentIndex = createSegmentIndex(edges);
+  const vertexOffsetsByEdge = new Map<RoadEdge, readonly number[]>();
+
+  function getVertexOffsetsM(edge: RoadEdge) {
+    let vertexOffsetsM = vertexOffsetsByEdge.get(edge);
+    if (!vertexOffsetsM) {
+      vertexOffsetsM = measureVertexOffsetsM(edge.coordinates);
+      vertexOffsetsByEdge.set(edge, vertexOffsetsM);
+    }
+    return vertexOffsetsM;
+  }
+
+  function findNearbyEdges(coordinate: Coordinate, radiusM: number) {
+    const nearestPointByEdge = new Map<RoadEdge, NearestSegmentPoint>();
+    for (const run of segmentIndex.findRuns(getBoundsAround(coordinate, radiusM))) {
+      const point = findNearestSegmentPoint(run, coordinate);
+      if (point.distanceM <= (nearestPointByEdge.get(run.edge)?.distanceM ?? radiusM)) {
+        nearestPointByEdge.set(run.edge, point);
+      }
+    }
+    return Array.from(nearestPointByEdge.values(), (point) =>
+      toEdgeProjection(point, getVertexOffsetsM(point.edge)),
+    );
+  }
+
+  return {
+    editionId: data.editionId,
+    edges,
+    getEdgesAtNode: (node) => edgesByNode[node] ?? [],
+    getVertexOffsetsM,
+    findNearbyEdges,
+    findEdgesInBounds: (bounds) => [
+      ...new Set(segmentIndex.findRuns(bounds).map((run) => run.edge)),
+    ],
+  };
+}
+
+function toRoadEdge({ properties, geometry }: RoadEdgeFeature, index: number): RoadEdge {
+  const { routeId, sharedRouteIds, fromNode, toNode, lengthM } = properties;
+  const { coordinates } = geometry;
+  return { index, routeId, sharedRouteIds, fromNode, toNode, lengthM, coordinates };
+}
+
+function groupEdgesByNode(edges: readonly RoadEdge[]): RoadEdge[][] {
+  const edgesByNode: RoadEdge[][] = [];
+  for (const edge of edges) {
+    (edgesByNode[edge.fromNode] ??= []).push(edge);
+    if (edge.toNode !== edge.fromNode) (edgesByNode[edge.toNode] ??= []).push(edge);
+  }
+  return edgesByNode;
+}

@@ -1,0 +1,123 @@
+import FlatQueue from 'flatqueue';
+
+import { getNodeOffsetM, getOppositeNode } from './roadGraph';
+import type { EdgeSpan, RoadEdge, RoadNetwork, RoadPosition } from './types';
+
+/** The nodes that a path may start or end at, each with the distance that it adds to the path. */
+export type Terminals = ReadonlyMap<number, number>;
+
+export interface NodePath {
+  startNode: number;
+  endNode: number;
+  /** Whole edges, in travel order. */
+  spans: EdgeSpan[];
+  distanceM: number;
+}
+
+/**
+ * Returns the shortest way along the roads from `from` to `to`, in travel order, or null when it
+ * is longer than `maxDistanceM`. The first span is on `from.edge` and the last on `to.edge`.
+ */
+export function findRoadPath(
+  network: RoadNetwork,
+  from: RoadPosition,
+  to: RoadPosition,
+  maxDistanceM: number,
+): EdgeSpan[] | null {
+  const directDistanceM = from.edge === to.edge ? Math.abs(to.offsetM - from.offsetM) : Infinity;
+  const path = findNodePath(
+    network,
+    getTerminals(from),
+    getTerminals(to),
+    Math.min(directDistanceM, maxDistanceM),
+  );
+  if (path && path.distanceM < directDistanceM) {
+    return [
+      {
+        edge: from.edge,
+        fromOffsetM: from.offsetM,
+        toOffsetM: getEndOffsetM(from, path.startNode),
+      },
+      ...path.spans,
+      { edge: to.edge, fromOffsetM: getEndOffsetM(to, path.endNode), toOffsetM: to.offsetM },
+    ];
+  }
+  return from.edge === to.edge && directDistanceM <= maxDistanceM
+    ? [{ edge: from.edge, fromOffsetM: from.offsetM, toOffsetM: to.offsetM }]
+    : null;
+}
+
+/** Dijkstra's algorithm from any of `starts` to any of `ends`, bounded by `maxDistanceM`. */
+export function findNodePath(
+  network: RoadNetwork,
+  starts: Terminals,
+  ends: Terminals,
+  maxDistanceM: number,
+): NodePath | null {
+  const arrivalByNode = new Map<number, Arrival>();
+  const queue = new FlatQueue<Arrival>();
+  let shortestArrival: Arrival | null = null;
+  let limitM = maxDistanceM;
+
+  function enqueueArrival(arrival: Arrival) {
+    const knownDistanceM = arrivalByNode.get(arrival.node)?.distanceM ?? Infinity;
+    if (arrival.distanceM > limitM || arrival.distanceM >= knownDistanceM) return;
+    arrivalByNode.set(arrival.node, arrival);
+    queue.push(arrival, arrival.distanceM);
+  }
+
+  starts.forEach((distanceM, node) => enqueueArrival({ node, distanceM, via: null }));
+  for (let arrival = queue.pop(); arrival && arrival.distanceM <= limitM; arrival = queue.pop()) {
+    const { node, distanceM } = arrival;
+    if (arrivalByNode.get(node) !== arrival) continue;
+
+    const remainingM = ends.get(node);
+    if (remainingM !== undefined && distanceM + remainingM <= limitM) {
+      shortestArrival = arrival;
+      limitM = distanceM + remainingM;
+    }
+    for (const edge of network.getEdgesAtNode(node)) {
+      enqueueArrival({
+        node: getOppositeNode(edge, node),
+        distanceM: distanceM + edge.lengthM,
+        via: { edge, previous: arrival },
+      });
+    }
+  }
+  return shortestArrival && { ...traceArrival(shortestArrival), distanceM: limitM };
+}
+
+interface Arrival {
+  node: number;
+  distanceM: number;
+  /** Null at a start node. */
+  via: { edge: RoadEdge; previous: Arrival } | null;
+}
+
+function traceArrival(lastArrival: Arrival): Omit<NodePath, 'distanceM'> {
+  const spans: EdgeSpan[] = [];
+  let arrival = lastArrival;
+  while (arrival.via) {
+    const { edge, previous } = arrival.via;
+    spans.push({
+      edge,
+      fromOffsetM: getNodeOffsetM(edge, previous.node),
+      toOffsetM: getNodeOffsetM(edge, arrival.node),
+    });
+    arrival = previous;
+  }
+  return { startNode: arrival.node, endNode: lastArrival.node, spans: spans.reverse() };
+}
+
+function getTerminals(position: RoadPosition): Terminals {
+  const { edge, offsetM } = position;
+  return new Map<number, number>()
+    .set(edge.fromNode, Math.abs(getEndOffsetM(position, edge.fromNode) - offsetM))
+    .set(edge.toNode, Math.abs(getEndOffsetM(position, edge.toNode) - offsetM));
+}
+
+/** Returns the offset of the end of the edge at `node`: on a closed loop, the nearer end. */
+function getEndOffsetM({ edge, offsetM }: RoadPosition, node: number): number {
+  if (edge.fromNode !== edge.toNode) return getNodeOffsetM(edge, node);
+  return offsetM < edge.lengthM / 2 ? 0 : edge.lengthM;
+}
