@@ -2,9 +2,14 @@ import { bboxClip } from '@turf/bbox-clip';
 import type { MultiPolygon } from 'geojson';
 
 import koreaLand from '../../../assets/geo/koreaLand.json';
-import { getBoundsAround } from './distance';
 import type { Bounds, Line } from './types';
-import { formatPoint, type Point, projectLine, type Viewport } from './viewport';
+import {
+  formatPoint,
+  getOverscanBounds,
+  type Point,
+  simplifyLine,
+  type Viewport,
+} from './viewport';
 
 /** The mainland and the islands that national roads reach. */
 export const KOREA_BOUNDS: Bounds = { west: 125.85, south: 34.2, east: 129.65, north: 38.65 };
@@ -19,16 +24,8 @@ export const KOREA_LAND: MultiPolygon = {
 const CORNER_RADIUS_M = 400;
 const MIN_VISIBLE_CORNER_RADIUS_PX = 2;
 
-/** Clips beyond the visible bounds, so that the corners made by clipping curve off screen. */
 function clipLand({ west, south, east, north }: Bounds): Line[] {
-  const southWest = getBoundsAround({ lat: south, lng: west }, 2 * CORNER_RADIUS_M);
-  const northEast = getBoundsAround({ lat: north, lng: east }, 2 * CORNER_RADIUS_M);
-  const { geometry } = bboxClip(KOREA_LAND, [
-    southWest.west,
-    southWest.south,
-    northEast.east,
-    northEast.north,
-  ]);
+  const { geometry } = bboxClip(KOREA_LAND, [west, south, east, north]);
   // GeoJSON types a position as number[]; each of these has two items.
   return geometry.coordinates.flat() as unknown as Line[];
 }
@@ -52,12 +49,14 @@ function formatRing(vertices: readonly Point[]): string {
   return `M${vertices.map(formatPoint).join('L')}Z`;
 }
 
-/** Returns SVG path data for the visible land. Corners are rounded once they are large enough to see. */
+/** Returns SVG path data for the visible land, with rounded corners when zoomed in. */
 export function getLandPath(viewport: Viewport): string {
   const radiusPx = CORNER_RADIUS_M / viewport.metresPerPixel;
-  return clipLand(viewport.bounds)
-    .map((ring) => projectLine(ring, viewport).slice(0, -1))
-    .filter((vertices) => vertices.length >= 3)
+  // The corners that clipping makes must curve off screen.
+  return clipLand(getOverscanBounds(viewport, 2 * radiusPx))
+    .map((ring) => simplifyLine(ring, viewport).slice(0, -1))
+    .filter((ring) => ring.length >= 3)
+    .map((ring) => ring.map(viewport.project))
     .map((vertices) =>
       radiusPx < MIN_VISIBLE_CORNER_RADIUS_PX
         ? formatRing(vertices)

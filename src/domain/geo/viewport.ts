@@ -1,6 +1,6 @@
 import { getBoundsCenter } from './bounds';
 import { getRuler } from './distance';
-import type { Bounds, Line, Position } from './types';
+import type { Bounds, Coordinate, Line, Position } from './types';
 
 export interface Point {
   x: number;
@@ -30,7 +30,7 @@ export interface Viewport extends Size {
 /** Keeps the scale finite when `bounds` is a single position. */
 const MIN_METRES_PER_PIXEL = 0.1;
 /** A vertex nearer than this to the previous one adds nothing that the eye can see. */
-const MIN_SEGMENT_LENGTH_PX = 1.5;
+const MIN_SEGMENT_LENGTH_PX = 2;
 /** A wide stroke still shows when its centre line is this far off screen. */
 const OVERSCAN_PX = 24;
 
@@ -70,52 +70,68 @@ export function formatPoint({ x, y }: Point): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
-/** Projects `line`, keeping its ends and dropping the vertices that are too close to be seen. */
-export function projectLine(line: Line, { bounds, width, height, project }: Viewport): Point[] {
-  // Compared in degrees, so that a dropped vertex costs no projection.
-  const minLngStep = ((bounds.east - bounds.west) / width) * MIN_SEGMENT_LENGTH_PX;
-  const minLatStep = ((bounds.north - bounds.south) / height) * MIN_SEGMENT_LENGTH_PX;
-  const lastIndex = line.length - 1;
-  const points: Point[] = [];
-  let previous: Position | undefined;
-  line.forEach((position, index) => {
-    if (
-      !previous ||
-      index === lastIndex ||
-      Math.abs(position[0] - previous[0]) >= minLngStep ||
-      Math.abs(position[1] - previous[1]) >= minLatStep
-    ) {
-      points.push(project(position));
-      previous = position;
-    }
-  });
-  return points;
+/** Returns the degrees that `distancePx` spans along each axis. */
+function toDegrees(distancePx: number, { bounds, width, height }: Viewport): Coordinate {
+  return {
+    lat: ((bounds.north - bounds.south) / height) * distancePx,
+    lng: ((bounds.east - bounds.west) / width) * distancePx,
+  };
 }
 
-function isSegmentOffScreen(from: Point, to: Point, { width, height }: Size): boolean {
+/** Returns the visible bounds, extended by `marginPx` on each side. */
+export function getOverscanBounds(viewport: Viewport, marginPx: number): Bounds {
+  const { west, south, east, north } = viewport.bounds;
+  const { lat, lng } = toDegrees(marginPx, viewport);
+  return { west: west - lng, south: south - lat, east: east + lng, north: north + lat };
+}
+
+/** Keeps the ends of `line` and drops the vertices that are too close together to be seen. */
+export function simplifyLine(line: Line, viewport: Viewport): Line {
+  const { lat: minLatStep, lng: minLngStep } = toDegrees(MIN_SEGMENT_LENGTH_PX, viewport);
+  const lastIndex = line.length - 1;
+  let previousLng = Infinity;
+  let previousLat = Infinity;
+  // This runs for every vertex of the network without a JIT, so it avoids destructuring and calls.
+  return line.filter((position, index) => {
+    const lngStep = position[0] - previousLng;
+    const latStep = position[1] - previousLat;
+    const isNear =
+      lngStep < minLngStep &&
+      lngStep > -minLngStep &&
+      latStep < minLatStep &&
+      latStep > -minLatStep;
+    if (isNear && index < lastIndex) return false;
+    previousLng = position[0];
+    previousLat = position[1];
+    return true;
+  });
+}
+
+function isSegmentOutside(from: Position, to: Position, bounds: Bounds): boolean {
   return (
-    (from.x < -OVERSCAN_PX && to.x < -OVERSCAN_PX) ||
-    (from.y < -OVERSCAN_PX && to.y < -OVERSCAN_PX) ||
-    (from.x > width + OVERSCAN_PX && to.x > width + OVERSCAN_PX) ||
-    (from.y > height + OVERSCAN_PX && to.y > height + OVERSCAN_PX)
+    (from[0] < bounds.west && to[0] < bounds.west) ||
+    (from[0] > bounds.east && to[0] > bounds.east) ||
+    (from[1] < bounds.south && to[1] < bounds.south) ||
+    (from[1] > bounds.north && to[1] > bounds.north)
   );
 }
 
 /** Returns SVG path data for `lines`, without their off-screen and sub-pixel detail. */
 export function toSvgPath(lines: readonly Line[], viewport: Viewport): string {
+  const bounds = getOverscanBounds(viewport, OVERSCAN_PX);
   const commands: string[] = [];
   for (const line of lines) {
     let isSubpathOpen = false;
-    let previous: Point | undefined;
-    for (const point of projectLine(line, viewport)) {
-      if (previous && !isSegmentOffScreen(previous, point, viewport)) {
-        if (!isSubpathOpen) commands.push(`M${formatPoint(previous)}`);
-        commands.push(`L${formatPoint(point)}`);
+    let previous: Position | undefined;
+    for (const position of simplifyLine(line, viewport)) {
+      if (previous && !isSegmentOutside(previous, position, bounds)) {
+        if (!isSubpathOpen) commands.push(`M${formatPoint(viewport.project(previous))}`);
+        commands.push(`L${formatPoint(viewport.project(position))}`);
         isSubpathOpen = true;
       } else {
         isSubpathOpen = false;
       }
-      previous = point;
+      previous = position;
     }
   }
   return commands.join('');
