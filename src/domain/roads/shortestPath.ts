@@ -6,6 +6,16 @@ import type { EdgeSpan, RoadEdge, RoadNetwork, RoadPosition } from './types';
 /** The nodes that a path may start or end at, each with the distance that it adds to the path. */
 export type Terminals = ReadonlyMap<number, number>;
 
+type RoadGraph = Pick<RoadNetwork, 'getEdgesAtNode'>;
+
+/** The last step of the shortest path to `node`. */
+export interface Arrival {
+  node: number;
+  distanceM: number;
+  /** Null at a start node. */
+  via: { edge: RoadEdge; previous: Arrival } | null;
+}
+
 export interface NodePath {
   startNode: number;
   endNode: number;
@@ -47,51 +57,41 @@ export function findRoadPath(
     : null;
 }
 
-/** Dijkstra's algorithm from any of `starts` to any of `ends`, bounded by `maxDistanceM`. */
+/** Returns the shortest path from any of `starts` to any of `ends`, within `maxDistanceM`. */
 export function findNodePath(
-  network: RoadNetwork,
+  graph: RoadGraph,
   starts: Terminals,
   ends: Terminals,
   maxDistanceM: number,
 ): NodePath | null {
-  const arrivalByNode = new Map<number, Arrival>();
-  const queue = new FlatQueue<Arrival>();
   let shortestArrival: Arrival | null = null;
-  let limitM = maxDistanceM;
-
-  function enqueueArrival(arrival: Arrival) {
-    const knownDistanceM = arrivalByNode.get(arrival.node)?.distanceM ?? Infinity;
-    if (arrival.distanceM > limitM || arrival.distanceM >= knownDistanceM) return;
-    arrivalByNode.set(arrival.node, arrival);
-    queue.push(arrival, arrival.distanceM);
-  }
-
-  starts.forEach((distanceM, node) => enqueueArrival({ node, distanceM, via: null }));
-  for (let arrival = queue.pop(); arrival && arrival.distanceM <= limitM; arrival = queue.pop()) {
-    const { node, distanceM } = arrival;
-    if (arrivalByNode.get(node) !== arrival) continue;
-
-    const remainingM = ends.get(node);
-    if (remainingM !== undefined && distanceM + remainingM <= limitM) {
+  let distanceM = maxDistanceM;
+  for (const arrival of findArrivals(graph, starts, maxDistanceM)) {
+    const remainingM = ends.get(arrival.node);
+    if (remainingM !== undefined && arrival.distanceM + remainingM <= distanceM) {
       shortestArrival = arrival;
-      limitM = distanceM + remainingM;
-    }
-    for (const edge of network.getEdgesAtNode(node)) {
-      enqueueArrival({
-        node: getOppositeNode(edge, node),
-        distanceM: distanceM + edge.lengthM,
-        via: { edge, previous: arrival },
-      });
+      distanceM = arrival.distanceM + remainingM;
     }
   }
-  return shortestArrival && { ...traceArrival(shortestArrival), distanceM: limitM };
+  return shortestArrival && { ...traceArrival(shortestArrival), distanceM };
 }
 
-interface Arrival {
-  node: number;
-  distanceM: number;
-  /** Null at a start node. */
-  via: { edge: RoadEdge; previous: Arrival } | null;
+/** Dijkstra's algorithm: returns every node within `maxDistanceM` of `starts`, nearest first. */
+export function findArrivals(graph: RoadGraph, starts: Terminals, maxDistanceM: number): Arrival[] {
+  const arrivalByNode = new Map<number, Arrival>();
+  const queue = new FlatQueue<Arrival>();
+  starts.forEach((distanceM, node) => queue.push({ node, distanceM, via: null }, distanceM));
+
+  for (let next = queue.pop(); next && next.distanceM <= maxDistanceM; next = queue.pop()) {
+    if (arrivalByNode.has(next.node)) continue;
+    arrivalByNode.set(next.node, next);
+    for (const edge of graph.getEdgesAtNode(next.node)) {
+      const node = getOppositeNode(edge, next.node);
+      const distanceM = next.distanceM + edge.lengthM;
+      queue.push({ node, distanceM, via: { edge, previous: next } }, distanceM);
+    }
+  }
+  return [...arrivalByNode.values()];
 }
 
 function traceArrival(lastArrival: Arrival): Omit<NodePath, 'distanceM'> {

@@ -1,0 +1,66 @@
+import type { Bounds, Coordinate, Line } from '../geo/types';
+import { getNodeCoordinate, isEdgeOnRoute } from './roadGraph';
+import { findRoute } from './routeCatalogue';
+import { findRouteEndNodes } from './routeEnds';
+import type { RoadEdge, RoadNetwork, RouteId } from './types';
+
+export interface RouteEndpoints {
+  start: Coordinate;
+  end: Coordinate;
+}
+
+/** Returns the route's stored and shared edges as lines; none when the network lacks the route. */
+export const getRouteLines = memoizeByRoute((network, routeId): readonly Line[] =>
+  network.edges.filter((edge) => isEdgeOnRoute(edge, routeId)).map((edge) => edge.coordinates),
+);
+
+/** Throws a RangeError when the network lacks the route. */
+export const getRouteBounds = memoizeByRoute((network, routeId): Bounds => {
+  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+  for (const [lng, lat] of getRouteEdges(network, routeId).flatMap((edge) => edge.coordinates)) {
+    bounds.west = Math.min(bounds.west, lng);
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.east = Math.max(bounds.east, lng);
+    bounds.north = Math.max(bounds.north, lat);
+  }
+  return bounds;
+});
+
+/**
+ * Returns where the catalogue's `start` and `end` towns lie on the route. Throws a RangeError when
+ * the network lacks the route.
+ */
+export const getRouteEndpoints = memoizeByRoute((network, routeId): RouteEndpoints => {
+  const [firstNode, secondNode] = findRouteEndNodes(
+    network,
+    routeId,
+    getRouteEdges(network, routeId),
+  );
+  const first = getNodeCoordinate(network, firstNode);
+  const second = getNodeCoordinate(network, secondNode);
+  const axisKey = findRoute(routeId)?.axis === 'eastWest' ? 'lng' : 'lat';
+  return first[axisKey] <= second[axisKey]
+    ? { start: first, end: second }
+    : { start: second, end: first };
+});
+
+function getRouteEdges(network: RoadNetwork, routeId: RouteId): RoadEdge[] {
+  const edges = network.edges.filter((edge) => isEdgeOnRoute(edge, routeId));
+  if (edges.length === 0) {
+    throw new RangeError(`routeId must be a route of the road network, received "${routeId}"`);
+  }
+  return edges;
+}
+
+/** Gives each result a stable identity, since the map redraws when its props change. */
+function memoizeByRoute<Result extends object>(
+  compute: (network: RoadNetwork, routeId: RouteId) => Result,
+) {
+  const resultsByNetwork = new WeakMap<RoadNetwork, Map<RouteId, Result>>();
+  return (network: RoadNetwork, routeId: RouteId): Result => {
+    const resultByRoute = resultsByNetwork.get(network) ?? new Map<RouteId, Result>();
+    const result = resultByRoute.get(routeId) ?? compute(network, routeId);
+    resultsByNetwork.set(network, resultByRoute.set(routeId, result));
+    return result;
+  };
+}
