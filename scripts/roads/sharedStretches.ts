@@ -4,7 +4,7 @@ import { findNodePath, type NodePath, type Terminals } from '../../src/domain/ro
 import type { RoadEdge, RoadNetwork, RouteId } from '../../src/domain/roads/types';
 import { DisjointSets } from './disjointSets';
 
-const MAX_SHARED_STRETCH_M = 120_000;
+const MAX_SHARED_STRETCH_M = 90_000;
 
 /** A path longer than `ratio × gap + slack` goes around the sea or an unbuilt section. */
 const MAX_DETOUR_RATIO = 2;
@@ -48,8 +48,15 @@ function findPieces(network: RoadNetwork, routeId: RouteId): Terminals[] {
 function linkPieces(network: RoadNetwork, pieces: readonly Terminals[]): NodePath[] {
   const candidates = pieces.flatMap((fromPiece, fromIndex) =>
     pieces.slice(0, fromIndex).flatMap((toPiece, toIndex) => {
-      const path = findNodePath(network, fromPiece, toPiece, MAX_SHARED_STRETCH_M);
-      return path && isDirectPath(network, path) ? [{ fromIndex, toIndex, path }] : [];
+      const directLimitM =
+        MAX_DETOUR_RATIO * measureGapM(network, fromPiece, toPiece) + DETOUR_SLACK_M;
+      const path = findNodePath(
+        network,
+        fromPiece,
+        toPiece,
+        Math.min(directLimitM, MAX_SHARED_STRETCH_M),
+      );
+      return path ? [{ fromIndex, toIndex, path }] : [];
     }),
   );
   const linkedPieces = new DisjointSets();
@@ -59,10 +66,13 @@ function linkPieces(network: RoadNetwork, pieces: readonly Terminals[]): NodePat
     .map(({ path }) => path);
 }
 
-function isDirectPath(network: RoadNetwork, { startNode, endNode, distanceM }: NodePath): boolean {
-  const gapM = getDistanceM(
-    getNodeCoordinate(network, startNode),
-    getNodeCoordinate(network, endNode),
-  );
-  return distanceM <= MAX_DETOUR_RATIO * gapM + DETOUR_SLACK_M;
+/** Returns the straight distance between the nearest nodes of two pieces. */
+function measureGapM(network: RoadNetwork, fromPiece: Terminals, toPiece: Terminals): number {
+  const toPoints = [...toPiece.keys()].map((node) => getNodeCoordinate(network, node));
+  let gapM = Infinity;
+  for (const fromNode of fromPiece.keys()) {
+    const from = getNodeCoordinate(network, fromNode);
+    for (const to of toPoints) gapM = Math.min(gapM, getDistanceM(from, to));
+  }
+  return gapM;
 }

@@ -2,29 +2,24 @@ import { toPosition } from '../../src/domain/geo/types';
 import { getPointAtOffset, sliceEdge } from '../../src/domain/roads/edgeGeometry';
 import { getItem } from '../../src/domain/roads/getItem';
 import { measureLineLengthM } from '../../src/domain/roads/lineMeasure';
-import type { RoadEdge, RoadNetwork, RoadPosition } from '../../src/domain/roads/types';
+import type { RoadNetwork, RoadPosition } from '../../src/domain/roads/types';
 import { DisjointSets } from './disjointSets';
 import { createDraftNetwork, type DraftEdge, type SourceSegment } from './draftEdge';
+import { findJunctions, MIN_LOOP_LENGTH_M, SNAP_DISTANCE_M } from './junctions';
 
-/** Ends that meet in the official data miss each other by up to a few metres. */
-export const SNAP_DISTANCE_M = 10;
-
-/** A place where a segment is cut: one of its ends, or a point where another segment ends. */
+/** A position at which a segment is split. */
 interface Cut extends RoadPosition {
   index: number;
 }
 
-/**
- * Turns segments into a graph, with a node wherever a segment ends. Segments that only cross stay
- * unconnected, as at an overpass.
- */
+/** Turns segments into a graph, with a node at each segment end and each junction. */
 export function splitAtJunctions(segments: readonly SourceSegment[]): DraftEdge[] {
   const network = createDraftNetwork(
     segments.map((segment, index) => ({ ...segment, fromNode: 2 * index, toNode: 2 * index + 1 })),
   );
-  const { cuts, cutsByEdge, junctions } = findCuts(network);
+  const { cuts, cutsByEdge, nodes } = findCuts(network);
 
-  const getNode = (cut: Cut) => junctions.findRoot(cut.index);
+  const getNode = (cut: Cut) => nodes.findRoot(cut.index);
   function getNodePosition(cut: Cut) {
     const { edge, offsetM } = getItem(cuts, getNode(cut));
     return toPosition(getPointAtOffset(network, edge, offsetM));
@@ -46,35 +41,29 @@ export function splitAtJunctions(segments: readonly SourceSegment[]): DraftEdge[
     .filter((edge) => !isCollapsedLoop(edge));
 }
 
-/** Returns the cuts, in order along each edge, and the sets of them that form one junction. */
+/** Returns the cuts, in order along each edge, and the sets of them that form one node. */
 function findCuts(network: RoadNetwork) {
   const cuts: Cut[] = [];
   const cutsByEdge = network.edges.map((): Cut[] => []);
-  const junctions = new DisjointSets();
+  const nodes = new DisjointSets();
 
-  function addCut(edge: RoadEdge, offsetM: number) {
-    const cut = { edge, offsetM, index: cuts.length };
-    cuts.push(cut);
-    getItem(cutsByEdge, edge.index).push(cut);
-    return cut;
-  }
-
-  const ends = network.edges.flatMap((edge) => [addCut(edge, 0), addCut(edge, edge.lengthM)]);
-  for (const end of ends) {
-    const endPoint = getPointAtOffset(network, end.edge, end.offsetM);
-    for (const { edge, offsetM } of network.findNearbyEdges(endPoint, SNAP_DISTANCE_M)) {
-      junctions.mergeSets(addCut(edge, offsetM).index, end.index);
+  for (const positions of findJunctions(network)) {
+    const firstCutIndex = cuts.length;
+    for (const { edge, offsetM } of positions) {
+      const cut = { edge, offsetM, index: cuts.length };
+      cuts.push(cut);
+      getItem(cutsByEdge, edge.index).push(cut);
+      nodes.mergeSets(firstCutIndex, cut.index);
     }
   }
 
   for (const edgeCuts of cutsByEdge) {
     edgeCuts.sort((first, second) => first.offsetM - second.offsetM);
     for (const [start, end] of pairNeighbours(edgeCuts)) {
-      if (end.offsetM - start.offsetM <= SNAP_DISTANCE_M)
-        junctions.mergeSets(start.index, end.index);
+      if (end.offsetM - start.offsetM <= SNAP_DISTANCE_M) nodes.mergeSets(start.index, end.index);
     }
   }
-  return { cuts, cutsByEdge, junctions };
+  return { cuts, cutsByEdge, nodes };
 }
 
 function pairNeighbours(cuts: readonly Cut[]): [Cut, Cut][] {
@@ -83,5 +72,5 @@ function pairNeighbours(cuts: readonly Cut[]): [Cut, Cut][] {
 
 /** Tells whether both ends of a short edge were snapped to one node. */
 function isCollapsedLoop({ fromNode, toNode, coordinates }: DraftEdge): boolean {
-  return fromNode === toNode && measureLineLengthM(coordinates) < 10 * SNAP_DISTANCE_M;
+  return fromNode === toNode && measureLineLengthM(coordinates) < MIN_LOOP_LENGTH_M;
 }

@@ -1,3 +1,4 @@
+import { getLinesBounds } from '../geo/bounds';
 import type { Bounds, Coordinate, Line } from '../geo/types';
 import { getNodeCoordinate, isEdgeOnRoute } from './roadGraph';
 import { findRoute } from './routeCatalogue';
@@ -11,18 +12,13 @@ export interface RouteEndpoints {
 
 /** Returns the route's stored and shared edges as lines; none when the network lacks the route. */
 export const getRouteLines = memoizeByRoute((network, routeId): readonly Line[] =>
-  network.edges.filter((edge) => isEdgeOnRoute(edge, routeId)).map((edge) => edge.coordinates),
+  getRouteEdges(network, routeId).map((edge) => edge.coordinates),
 );
 
 /** Throws a RangeError when the network lacks the route. */
 export const getRouteBounds = memoizeByRoute((network, routeId): Bounds => {
-  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
-  for (const [lng, lat] of getRouteEdges(network, routeId).flatMap((edge) => edge.coordinates)) {
-    bounds.west = Math.min(bounds.west, lng);
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.east = Math.max(bounds.east, lng);
-    bounds.north = Math.max(bounds.north, lat);
-  }
+  const bounds = getLinesBounds(getRouteLines(network, routeId));
+  if (!bounds) throw createUnknownRouteError(routeId);
   return bounds;
 });
 
@@ -31,11 +27,9 @@ export const getRouteBounds = memoizeByRoute((network, routeId): Bounds => {
  * the network lacks the route.
  */
 export const getRouteEndpoints = memoizeByRoute((network, routeId): RouteEndpoints => {
-  const [firstNode, secondNode] = findRouteEndNodes(
-    network,
-    routeId,
-    getRouteEdges(network, routeId),
-  );
+  const edges = getRouteEdges(network, routeId);
+  if (edges.length === 0) throw createUnknownRouteError(routeId);
+  const [firstNode, secondNode] = findRouteEndNodes(network, routeId, edges);
   const first = getNodeCoordinate(network, firstNode);
   const second = getNodeCoordinate(network, secondNode);
   const axisKey = findRoute(routeId)?.axis === 'eastWest' ? 'lng' : 'lat';
@@ -45,11 +39,11 @@ export const getRouteEndpoints = memoizeByRoute((network, routeId): RouteEndpoin
 });
 
 function getRouteEdges(network: RoadNetwork, routeId: RouteId): RoadEdge[] {
-  const edges = network.edges.filter((edge) => isEdgeOnRoute(edge, routeId));
-  if (edges.length === 0) {
-    throw new RangeError(`routeId must be a route of the road network, received "${routeId}"`);
-  }
-  return edges;
+  return network.edges.filter((edge) => isEdgeOnRoute(edge, routeId));
+}
+
+function createUnknownRouteError(routeId: RouteId): RangeError {
+  return new RangeError(`routeId must be a route of the road network, received "${routeId}"`);
 }
 
 /** Gives each result a stable identity, since the map redraws when its props change. */
