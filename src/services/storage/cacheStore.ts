@@ -73,18 +73,13 @@ export function createCacheStore(store: KeyValueStore, limits = DEFAULT_LIMITS):
     return (await store.getAllKeys()).filter((storedKey) => storedKey.startsWith(CACHE_PREFIX));
   }
 
-  async function removeKeys(storedKeys: string[]): Promise<void> {
-    // AsyncStorage rejects an empty list.
-    if (storedKeys.length > 0) await store.multiRemove(storedKeys);
-  }
-
   async function loadIndex(): Promise<UsageIndex> {
     const storedKeys = await listCacheKeys();
     const index = new UsageIndex(storedKeys);
     const indexedKeys = new Set(
       [...index.entries].flatMap(([key, { usageKeys }]) => [getValueKey(key), ...usageKeys]),
     );
-    await removeKeys(storedKeys.filter((storedKey) => !indexedKeys.has(storedKey)));
+    await store.multiRemove(storedKeys.filter((storedKey) => !indexedKeys.has(storedKey)));
     return index;
   }
 
@@ -99,7 +94,7 @@ export function createCacheStore(store: KeyValueStore, limits = DEFAULT_LIMITS):
     await store.setItem(usageKey, '');
     index.addUsage(key, usageKey, byteCount);
     if (text !== undefined) await store.setItem(getValueKey(key), text);
-    await removeKeys(previousUsageKeys);
+    await store.multiRemove(previousUsageKeys);
     index.setEntry(key, { byteCount, usageKeys: [usageKey] });
   }
 
@@ -108,7 +103,7 @@ export function createCacheStore(store: KeyValueStore, limits = DEFAULT_LIMITS):
     for (const [key, { usageKeys }] of index.entries) {
       if (index.totalBytes + addedBytes <= limits.maxTotalBytes) return;
       if (key === writtenKey) continue;
-      await removeKeys([getValueKey(key), ...usageKeys]);
+      await store.multiRemove([getValueKey(key), ...usageKeys]);
       index.deleteEntry(key);
     }
   }
@@ -144,7 +139,7 @@ export function createCacheStore(store: KeyValueStore, limits = DEFAULT_LIMITS):
     clear: () =>
       mutex.runExclusive(async () => {
         loadedIndex = null;
-        await removeKeys(await listCacheKeys());
+        await store.multiRemove(await listCacheKeys());
       }),
   };
 }

@@ -1,0 +1,84 @@
+import { Mutex } from 'async-mutex';
+
+import { getGridBounds, getGridKey, type GridKey } from '../../domain/geo/grid';
+import { hasOpeningInfo } from '../../domain/hours/openingStatus';
+import { getPlaceId, type Listing } from '../../domain/places/listing';
+import { mergeMarkets } from '../../domain/places/mergeMarkets';
+import type { Place } from '../../domain/places/place';
+import { selectAreaListings } from '../../domain/places/selectAreaListings';
+import type { RoadNetwork } from '../../domain/roads/types';
+import type { EpochMs } from '../../domain/time/koreanTime';
+import type { PlaceSource } from '../interfaces/dataSources';
+import { loadOpeningInfo, readOpeningInfo } from './openingInfo';
+import type { SourceContext } from './pagedList';
+import { createPlaceLists } from './placeLists';
+import { createRelatedIdLoader } from './relatedIds';
+import { createSingleFlight } from './singleFlight';
+import { toPlace } from './toPlace';
+
+/** Keeps no reply in memory: all state is in `context.cache`, which can be cleared at any time. */
+export function createPlaceSource(context: SourceContext, roadNetwork: RoadNetwork): PlaceSource {
+  const placeLists = createPlaceLists(context);
+  const loadRelatedIds = createRelatedIdLoader(context);
+  const shareLoad = createSingleFlight<Place[]>();
+  const openingInfoQueue = new Mutex();
+
+  async function loadListings(gridKey: GridKey, freshAfter: EpochMs) {
+    const lists = await placeLists.load(getGridBounds(gridKey), freshAfter);
+    const [provinceError] = lists.provinceErrors;
+    // Province bounds overlap, so a failed province matters when no other covers the cell.
+    if (provinceError && !lists.listings.some((listing) => getGridKey(listing) === gridKey)) {
+      throw provinceError;
+    }
+    return {
+      provinceListings: lists.listings,
+      areaListings: selectAreaListings(lists, gridKey, roadNetwork, context.clock.getNow()),
+    };
+  }
+
+  async function loadArea(gridKey: GridKey, freshAfter: EpochMs): Promise<Place[]> {
+    // Joining the queue at once serves the cells in call order, whichever list arrives first.
+    const turn = openingInfoQueue.acquire();
+    const listings = loadListings(gridKey, freshAfter);
+    const [{ areaListings, provinceListings }, infoByContentId, relatedIdsByContentId] =
+      await Promise.all([
+        listings,
+        listings
+          .then(({ areaListings }) => loadOpeningInfo(context, areaListings, turn))
+          .finally(() => void turn.then((release) => release())),
+        listings.then(({ areaListings, provinceListings }) =>
+          loadRelatedIds(areaListings, provinceListings),
+        ),
+      ]);
+
+    const listingsByContentId = new Map(provinceListings.map((row) => [row.contentId, row]));
+    const findRelatedListings = ({ contentId }: Listing) =>
+      (relatedIdsByContentId.get(contentId) ?? []).flatMap(
+        (relatedId) => listingsByContentId.get(relatedId) ?? [],
+      );
+    const now = context.clock.getNow();
+    return areaListings
+      .map((row) => toPlace(row, infoByContentId.get(row.contentId), findRelatedListings(row), now))
+      .filter(hasOpeningInfo);
+  }
+
+  return {
+    fetchArea: (gridKey, freshAfter = 0) =>
+      shareLoad(`${gridKey}@${freshAfter}`, () => loadArea(gridKey, freshAfter)),
+
+    async findRelatedPlaces(place) {
+      if (place.relatedIds.length === 0) return [];
+      const listings = await placeLists.readStoredListings(getGridBounds(getGridKey(place)));
+      const relatedListings = mergeMarkets(
+        listings.filter((listing) => place.relatedIds.includes(getPlaceId(listing))),
+        await placeLists.readStoredMarkets(),
+      );
+      const now = context.clock.getNow();
+      return Promise.all(
+        place.relatedIds
+          .flatMap((placeId) => relatedListings.find((row) => getPlaceId(row) === placeId) ?? [])
+          .map(async (row) => toPlace(row, await readOpeningInfo(context, row), [], now)),
+      );
+    },
+  };
+}
