@@ -5,6 +5,7 @@ import type { RoadNetwork, RouteId } from '../roads/types';
 import type { EpochMs } from '../time/koreanTime';
 import type { TrackPoint } from '../trips/trackPoint';
 import type { Card } from './card';
+import type { RadarState } from './radarState';
 
 export interface LocationFix extends Coordinate {
   at: EpochMs;
@@ -32,3 +33,8 @@ export type RadarEvent =
   | { type: 'routeDriven'; routeId: RouteId; distanceM: number; cellIds: number[] }
   | { type: 'cardShown'; card: Card }
   | { type: 'cardPassed'; placeId: string };
+
+export interface RadarResult {
+  state: RadarState;
+  events: RadarEvent[];
+}
