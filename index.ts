@@ -1,0 +1,4 @@
+import { createNativeServices } from './src/createNativeServices';
+import { startApp } from './src/startApp';
+
+startApp(createNativeServices());
