@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { MAX_CONTENT_WIDTH, spacing } from '../../theme';
+import { Banner } from './Banner';
+import { useBottomPadding } from './Screen';
+import type { ToastAction } from './toast';
+
+type ToastParams = ToastConfigParams<{ action?: ToastAction } | undefined>;
+
+function renderToast({ type, text1, props, isVisible, hide }: ToastParams) {
+  if (!text1 || !isVisible) return null;
+  const action = props?.action;
+  return (
+    <View role="alert" style={styles.toast}>
+      <Banner
+        icon={type === 'error' ? 'alert-circle' : 'checkmark-circle'}
+        color={type === 'error' ? 'destructive' : 'positive'}
+        message={text1}
+        action={
+          action && {
+            label: action.label,
+            onPress: () => {
+              hide();
+              action.onPress();
+            },
+          }
+        }
+      />
+    </View>
+  );
+}
+
+const TOAST_CONFIG = { success: renderToast, error: renderToast };
+
+export function ToastHost() {
+  const topOffset = useSafeAreaInsets().top + spacing.sm;
+  return <Toast config={TOAST_CONFIG} topOffset={topOffset} bottomOffset={useBottomPadding()} />;
+}
+
+const styles = StyleSheet.create({
+  toast: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: spacing.md },
+});

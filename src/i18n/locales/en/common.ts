@@ -1,0 +1,21 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  save: 'Save',
+  saved: 'Saved',
+  delete: 'Delete',
+  retry: 'Try again',
+  loading: 'Loading',
+  goHome: 'Go to the map',
+  routeName: (routeId: string) => `Route ${routeId}`,
+  writeFailed: "Couldn't save. Free up some storage and try again.",
+  notFoundTitle: 'This road ends here',
+  notFoundBody: "The page you followed doesn't exist any more.",
+  errorTitle: 'Something went wrong',
+  errorBody: 'Your trips and records are still on this phone.',
+  storageErrorTitle: "Couldn't open your data",
+  storageErrorBody: 'Nothing was changed or deleted. Try again, or restart the phone.',
+  unreadableData:
+    "Some saved data couldn't be read. It is kept as it is; updating the app may help.",
+};

@@ -1,0 +1,36 @@
+import type { Strings } from '../en';
+import { about } from './about';
+import { collection } from './collection';
+import { common } from './common';
+import { direction } from './direction';
+import { driving } from './driving';
+import { format } from './format';
+import { home } from './home';
+import { journal } from './journal';
+import { onboarding } from './onboarding';
+import { permissions } from './permissions';
+import { place } from './place';
+import { placeDetail } from './placeDetail';
+import { poster } from './poster';
+import { saved } from './saved';
+import { settings } from './settings';
+import { voice } from './voice';
+
+export const ko: Strings = {
+  about,
+  collection,
+  common,
+  direction,
+  driving,
+  format,
+  home,
+  journal,
+  onboarding,
+  permissions,
+  place,
+  placeDetail,
+  poster,
+  saved,
+  settings,
+  voice,
+};
