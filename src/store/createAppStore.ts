@@ -1,0 +1,59 @@
+import { configureStore } from '@reduxjs/toolkit';
+
+import type { StoreServices } from '../services/interfaces';
+import { createAppStorage } from '../services/storage/appStorage';
+import { foregroundChanged, unreadableDataFound } from './app/appSlice';
+import { handleForegroundChange, handleNotificationResponse } from './app/appThunks';
+import { handleBackgroundFixes } from './location/locationUpdates';
+import { connectivityChanged } from './places/placesSlice';
+import { rootReducer } from './rootReducer';
+import { deviceLanguageDetected } from './settings/settingsSlice';
+import { createTaskQueue } from './taskQueue';
+import type { ThunkContext } from './types';
+
+export type AppStore = ReturnType<typeof createAppStore>;
+
+/**
+ * Creates the store and subscribes it to the device's events. Call it while the entry module
+ * loads, because the system can deliver fixes and notification actions with no screen mounted.
+ */
+export function createAppStore(services: StoreServices) {
+  const context: ThunkContext = {
+    ...services,
+    storage: createAppStorage(services, (): void => {
+      store.dispatch(unreadableDataFound());
+    }),
+    runtime: {
+      storedDataLoad: null,
+      enqueueWrite: createTaskQueue(),
+      enqueueLocationChange: createTaskQueue(),
+      pendingAreaFetches: new Map(),
+      isWatchingLocation: false,
+      notifiedPlaceId: null,
+    },
+  };
+
+  const store = configureStore({
+    reducer: rootReducer,
+    // Both development checks walk the whole state on each action, and a fix is an action.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+
+  const { dispatch } = store;
+  dispatch(deviceLanguageDetected(services.device.getLanguage()));
+  dispatch(foregroundChanged(services.lifecycle.isForeground()));
+  services.lifecycle.onChange(
+    (isForeground) => void dispatch(handleForegroundChange(isForeground)),
+  );
+  services.connectivity.onChange((isConnected) => dispatch(connectivityChanged(isConnected)));
+  services.location.setBackgroundHandler((fixes) => dispatch(handleBackgroundFixes(fixes)));
+  services.notifications.setResponseHandler((response) =>
+    dispatch(handleNotificationResponse(response)),
+  );
+  return store;
+}

@@ -1,0 +1,89 @@
+import type { LocationFix } from '../../domain/radar/types';
+import { SECOND_MS } from '../../domain/time/koreanTime';
+import type { PermissionKind } from '../../services/interfaces/permissions';
+import { logOnFailure, waitForOutcome } from '../asyncHelpers';
+import { selectStrings } from '../settings/settingsSlice';
+import { processLocationBatch } from '../trip/processLocationBatch';
+import { selectIsRadarRunning } from '../trip/tripSlice';
+import type { AppThunk } from '../types';
+import {
+  permissionsRead,
+  positionReceived,
+  selectLocationAccess,
+  selectPermissions,
+} from './locationSlice';
+
+/** Android ends a background job after 15 seconds, and runs no timer outside a job. */
+const BACKGROUND_JOB_BUDGET_MS = 13 * SECOND_MS;
+
+const handleForegroundFix =
+  (fix: LocationFix): AppThunk =>
+  async (dispatch, getState) => {
+    if (getState().location.subscriberCount > 0) dispatch(positionReceived(fix));
+    await dispatch(processLocationBatch([fix]));
+  };
+
+const syncWatcher =
+  (): AppThunk =>
+  async (dispatch, getState, { location, runtime }) => {
+    const state = getState();
+    const isNeeded =
+      state.app.isForeground &&
+      selectLocationAccess(state) === 'available' &&
+      (state.location.subscriberCount > 0 || state.trip.active?.trip.state === 'active');
+    if (isNeeded === runtime.isWatchingLocation) return;
+    if (isNeeded) await location.startWatching((fix) => void dispatch(handleForegroundFix(fix)));
+    else location.stopWatching();
+    runtime.isWatchingLocation = isNeeded;
+  };
+
+const syncBackgroundUpdates =
+  (): AppThunk =>
+  async (_dispatch, getState, { location, clock }) => {
+    const state = getState();
+    const isNeeded =
+      selectIsRadarRunning(state, clock.getNow()) &&
+      selectPermissions(state).backgroundLocation === 'granted';
+    if (!isNeeded) {
+      await location.stopBackgroundUpdates();
+    } else if (state.app.isForeground) {
+      // Android starts a foreground service only while the app is visible.
+      const { backgroundTitle, backgroundBody } = selectStrings(state).voice;
+      await location.startBackgroundUpdates({ title: backgroundTitle, body: backgroundBody });
+    }
+  };
+
+/** Starts or stops the watcher and the background task to match the state. Never rejects. */
+export const syncLocationUpdates =
+  (): AppThunk =>
+  (dispatch, _getState, { runtime }) =>
+    runtime.enqueueLocationChange(async () => {
+      await logOnFailure('syncWatcher', dispatch(syncWatcher()));
+      await logOnFailure('syncBackgroundUpdates', dispatch(syncBackgroundUpdates()));
+    });
+
+export const refreshPermissions =
+  (): AppThunk =>
+  async (dispatch, _getState, { permissions }) => {
+    dispatch(permissionsRead(await permissions.getState()));
+    await dispatch(syncLocationUpdates());
+  };
+
+export const requestPermission =
+  (kind: PermissionKind): AppThunk =>
+  async (dispatch, _getState, { permissions }) => {
+    await permissions.request(kind);
+    await dispatch(refreshPermissions());
+  };
+
+/** The body of the background task. It keeps the job alive for the speech and for area requests. */
+export const handleBackgroundFixes =
+  (fixes: LocationFix[]): AppThunk =>
+  async (dispatch, getState, { clock, runtime }) => {
+    async function runJob() {
+      await dispatch(processLocationBatch(fixes));
+      if (!selectIsRadarRunning(getState(), clock.getNow())) await dispatch(syncLocationUpdates());
+      await Promise.allSettled(runtime.pendingAreaFetches.values());
+    }
+    await waitForOutcome(logOnFailure('handleBackgroundFixes', runJob()), BACKGROUND_JOB_BUDGET_MS);
+  };
