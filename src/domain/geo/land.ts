@@ -21,7 +21,7 @@ export const KOREA_LAND: MultiPolygon = {
 };
 
 /** How far from a vertex the coastline starts to curve. */
-const CORNER_RADIUS_M = 400;
+const CORNER_RADIUS_M = 600;
 const MIN_VISIBLE_CORNER_RADIUS_PX = 2;
 
 function clipLand({ west, south, east, north }: Bounds): Line[] {
@@ -53,7 +53,7 @@ function formatRing(vertices: readonly Point[]): string {
 export function getLandPath(viewport: Viewport): string {
   const radiusPx = CORNER_RADIUS_M / viewport.metresPerPixel;
   // The corners that clipping makes must curve off screen.
-  return clipLand(getOverscanBounds(viewport, 2 * radiusPx))
+  return clipLand(getOverscanBounds(viewport, radiusPx))
     .map((ring) => simplifyLine(ring, viewport).slice(0, -1))
     .filter((ring) => ring.length >= 3)
     .map((ring) => ring.map(viewport.project))

@@ -78,10 +78,10 @@ function toDegrees(distancePx: number, { bounds, width, height }: Viewport): Coo
   };
 }
 
-/** Returns the visible bounds, extended by `marginPx` on each side. */
-export function getOverscanBounds(viewport: Viewport, marginPx: number): Bounds {
+/** Returns the visible bounds, extended on each side by the overscan and `marginPx`. */
+export function getOverscanBounds(viewport: Viewport, marginPx = 0): Bounds {
   const { west, south, east, north } = viewport.bounds;
-  const { lat, lng } = toDegrees(marginPx, viewport);
+  const { lat, lng } = toDegrees(OVERSCAN_PX + marginPx, viewport);
   return { west: west - lng, south: south - lat, east: east + lng, north: north + lat };
 }
 
@@ -118,7 +118,7 @@ function isSegmentOutside(from: Position, to: Position, bounds: Bounds): boolean
 
 /** Returns SVG path data for `lines`, without their off-screen and sub-pixel detail. */
 export function toSvgPath(lines: readonly Line[], viewport: Viewport): string {
-  const bounds = getOverscanBounds(viewport, OVERSCAN_PX);
+  const bounds = getOverscanBounds(viewport);
   const commands: string[] = [];
   for (const line of lines) {
     let isSubpathOpen = false;
