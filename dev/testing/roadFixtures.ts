@@ -4,8 +4,8 @@ import { createRoadNetwork } from '../../src/domain/roads/roadNetwork';
 import type { RoadNetwork } from '../../src/domain/roads/types';
 
 /**
- * Builds a small network through the importer. A road that ends on another, or up to 150 m short
- * of it, forms a junction; roads that only cross do not.
+ * Builds a small network through the importer. A junction forms where two routes cross, and where
+ * a road ends on another or up to 150 m short of it.
  */
 export function createTestNetwork(roads: readonly SourceSegment[]): RoadNetwork {
   return createRoadNetwork(buildRoadNetwork(roads));

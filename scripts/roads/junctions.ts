@@ -1,33 +1,45 @@
-import type { Coordinate } from '../../src/domain/geo/types';
+import { lineIntersect } from '@turf/line-intersect';
+import type { LineString } from 'geojson';
+
+import { getLinesBounds } from '../../src/domain/geo/bounds';
+import { getAngleDifferenceDeg, getBearingDeg } from '../../src/domain/geo/distance';
+import { toCoordinate, type Coordinate } from '../../src/domain/geo/types';
 import { getPointAtOffset } from '../../src/domain/roads/edgeGeometry';
 import { getItem } from '../../src/domain/roads/getItem';
 import { findNearestSegmentPoint, toEdgeProjection } from '../../src/domain/roads/projection';
-import type { RoadNetwork, RoadPosition } from '../../src/domain/roads/types';
+import type { RoadEdge, RoadNetwork, RoadPosition } from '../../src/domain/roads/types';
 
 /** Ends that meet in the official data miss each other by up to a few metres. */
 export const SNAP_DISTANCE_M = 10;
 
+/** A vertex this near to another line was drawn on it. */
+const CONTACT_DISTANCE_M = 1;
+
 /** A line that returns to itself in less than this is a digitising error, not a loop. */
 export const MIN_LOOP_LENGTH_M = 100;
 
-/**
- * Returns the groups of positions at which source segments meet: where one ends, on another or on
- * itself, and where they share a vertex. Segments that only cross do not meet, as at an overpass.
- */
+/** The source can draw an on-ramp and an off-ramp as one line that turns back on the main road. */
+const MIN_RAMP_TIP_TURN_DEG = 80;
+
+/** Returns the groups of positions at which source segments meet. Each segment end is in one. */
 export function findJunctions(network: RoadNetwork): RoadPosition[][] {
-  const ends = network.edges.flatMap((edge) => [
-    { edge, offsetM: 0 },
-    { edge, offsetM: edge.lengthM },
-  ]);
-  const endJunctions = ends.map((end) => {
-    const point = getPointAtOffset(network, end.edge, end.offsetM);
+  return [
+    ...network.edges.flatMap((edge) => findEndContacts(network, edge)),
+    ...network.edges.flatMap((edge) => findVertexContacts(network, edge)),
+    ...network.edges.flatMap((edge) => findCrossings(network, edge)),
+  ];
+}
+
+function findEndContacts(network: RoadNetwork, edge: RoadEdge): RoadPosition[][] {
+  return [0, edge.lengthM].map((offsetM) => {
+    const end = { edge, offsetM };
+    const point = getPointAtOffset(network, edge, offsetM);
     return [
       ...network.findNearbyEdges(point, SNAP_DISTANCE_M),
       ...findLoopClosure(network, end, point),
       end,
     ];
   });
-  return [...endJunctions, ...findSharedVertices(network)];
 }
 
 /** Returns the position, if any, at which a segment's end touches that same segment. */
@@ -41,17 +53,37 @@ function findLoopClosure(network: RoadNetwork, end: RoadPosition, point: Coordin
   return nearest.distanceM <= SNAP_DISTANCE_M ? [toEdgeProjection(nearest, vertexOffsetsM)] : [];
 }
 
-function findSharedVertices(network: RoadNetwork): RoadPosition[][] {
-  const positionsByVertex = new Map<string, RoadPosition[]>();
-  for (const edge of network.edges) {
-    const vertexOffsetsM = network.getVertexOffsetsM(edge);
-    edge.coordinates.forEach((vertex, index) => {
-      const key = vertex.join();
-      const offsetM = getItem(vertexOffsetsM, index);
-      const positions = positionsByVertex.get(key) ?? [];
-      const isRepeatedVertex = offsetM === vertexOffsetsM[index - 1];
-      if (!isRepeatedVertex) positionsByVertex.set(key, [...positions, { edge, offsetM }]);
+/** Returns the positions at which an inner vertex of one segment lies on another segment. */
+function findVertexContacts(network: RoadNetwork, edge: RoadEdge): RoadPosition[][] {
+  const vertices = edge.coordinates.map(toCoordinate);
+  return vertices
+    .map((vertex, index) => {
+      const isRampTip = getTurnDeg(vertices, index) >= MIN_RAMP_TIP_TURN_DEG;
+      return network.findNearbyEdges(vertex, isRampTip ? SNAP_DISTANCE_M : CONTACT_DISTANCE_M);
+    })
+    .filter((positions) => positions.length > 1);
+}
+
+function getTurnDeg(vertices: readonly Coordinate[], index: number): number {
+  const previous = vertices[index - 1];
+  const next = vertices[index + 1];
+  if (!previous || !next) return 0;
+  const vertex = getItem(vertices, index);
+  return getAngleDifferenceDeg(getBearingDeg(previous, vertex), getBearingDeg(vertex, next));
+}
+
+/** Two routes that cross are joined, at grade or by ramps that the source leaves out. */
+function findCrossings(network: RoadNetwork, edge: RoadEdge): RoadPosition[][] {
+  const bounds = getLinesBounds([edge.coordinates]);
+  return (bounds ? network.findEdgesInBounds(bounds) : [])
+    .filter((other) => other.index > edge.index && other.routeId !== edge.routeId)
+    .flatMap((other) => lineIntersect(toLineString(edge), toLineString(other)).features)
+    .map(({ geometry: { coordinates } }) => {
+      const point = { lng: getItem(coordinates, 0), lat: getItem(coordinates, 1) };
+      return network.findNearbyEdges(point, CONTACT_DISTANCE_M);
     });
-  }
-  return [...positionsByVertex.values()].filter((positions) => positions.length > 1);
+}
+
+function toLineString({ coordinates }: RoadEdge): LineString {
+  return { type: 'LineString', coordinates: coordinates.map((position) => [...position]) };
 }

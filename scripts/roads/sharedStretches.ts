@@ -7,7 +7,7 @@ import { DisjointSets } from './disjointSets';
 const MAX_SHARED_STRETCH_M = 90_000;
 
 /** A path longer than `ratio × gap + slack` goes around the sea or an unbuilt section. */
-const MAX_DETOUR_RATIO = 2;
+const MAX_DETOUR_RATIO = 1.8;
 const DETOUR_SLACK_M = 5000;
 
 /**
@@ -44,26 +44,26 @@ function findPieces(network: RoadNetwork, routeId: RouteId): Terminals[] {
   return [...pieceByRoot.values()];
 }
 
-/** Returns the minimum spanning forest of the direct paths between pieces (Kruskal's algorithm). */
+/** Returns the direct paths between neighbouring pieces. A gap with no such path stays open. */
 function linkPieces(network: RoadNetwork, pieces: readonly Terminals[]): NodePath[] {
-  const candidates = pieces.flatMap((fromPiece, fromIndex) =>
-    pieces.slice(0, fromIndex).flatMap((toPiece, toIndex) => {
-      const directLimitM =
-        MAX_DETOUR_RATIO * measureGapM(network, fromPiece, toPiece) + DETOUR_SLACK_M;
-      const path = findNodePath(
-        network,
-        fromPiece,
-        toPiece,
-        Math.min(directLimitM, MAX_SHARED_STRETCH_M),
-      );
-      return path ? [{ fromIndex, toIndex, path }] : [];
+  return findGaps(network, pieces).flatMap(({ fromPiece, toPiece, gapM }) => {
+    const maxDistanceM = Math.min(MAX_DETOUR_RATIO * gapM + DETOUR_SLACK_M, MAX_SHARED_STRETCH_M);
+    return findNodePath(network, fromPiece, toPiece, maxDistanceM) ?? [];
+  });
+}
+
+/** Returns the gaps of the pieces' minimum spanning tree (Kruskal's algorithm). */
+function findGaps(network: RoadNetwork, pieces: readonly Terminals[]) {
+  const gaps = pieces.flatMap((fromPiece, fromIndex) =>
+    pieces.slice(0, fromIndex).map((toPiece, toIndex) => {
+      const gapM = measureGapM(network, fromPiece, toPiece);
+      return { fromPiece, toPiece, fromIndex, toIndex, gapM };
     }),
   );
   const linkedPieces = new DisjointSets();
-  return candidates
-    .sort((first, second) => first.path.distanceM - second.path.distanceM)
-    .filter(({ fromIndex, toIndex }) => linkedPieces.mergeSets(fromIndex, toIndex))
-    .map(({ path }) => path);
+  return gaps
+    .sort((first, second) => first.gapM - second.gapM)
+    .filter(({ fromIndex, toIndex }) => linkedPieces.mergeSets(fromIndex, toIndex));
 }
 
 /** Returns the straight distance between the nearest nodes of two pieces. */
