@@ -70,8 +70,7 @@ function setResponseHandler(handler: (response: NotificationResponse) => Promise
 
   async function deliver(response: NotificationResponse): Promise<void> {
     try {
-      // Android leaves a notification on display after one of its buttons is pressed.
-      await Promise.all([dismiss(), handler(response)]);
+      await handler(response);
     } catch (error) {
       console.error(`Notification action "${response.action}" failed`, error);
     }

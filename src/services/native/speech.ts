@@ -4,8 +4,8 @@ import * as Speech from 'expo-speech';
 import type { SpeechSegment, SpeechService } from '../interfaces/announcements';
 import { createAudioFocus } from './audioFocus';
 
-/** Within the 15 s that Android gives a background job, and the length of the silent clip. */
-const WATCHDOG_TIMEOUT_MS = 14_000;
+/** Android runs timers in the background only during a job, which lasts at most 15 s. */
+const WATCHDOG_TIMEOUT_MS = 12_000;
 
 type SegmentOutcome = 'done' | 'stopped';
 
