@@ -36,13 +36,13 @@ async function requestOpeningInfo({ gateway, cache }: SourceContext, listing: Li
 
 /**
  * A resolved area is cached for a day, so it must not hide an outage: true when no place has an
- * answer, or when most have none and a retry can still get it.
+ * answer, or when over a quarter (and more than one) have none and a retry can still get it.
  */
 function isOutage(errors: readonly unknown[], listingCount: number): boolean {
   const retryableErrors = errors.filter(
     (error) => !hasFailureKind(error, 'quotaSpent', 'badRequest'),
   );
-  return errors.length === listingCount || retryableErrors.length > listingCount / 2;
+  return errors.length === listingCount || retryableErrors.length > Math.max(1, listingCount / 4);
 }
 
 /**

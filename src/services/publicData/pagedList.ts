@@ -48,6 +48,7 @@ export function createPagedList<Row>(
   type Page = z.infer<typeof pageSchema>;
 
   const shareLoad = createSingleFlight<Row[]>();
+  const sharePageRequest = createSingleFlight<Page>();
   const getCacheKey = (pageNo: number) => `list:${name}:${pageNo}`;
 
   async function requestPage(pageNo: number, previousCount: number): Promise<Page> {
@@ -67,29 +68,30 @@ export function createPagedList<Row>(
     return page;
   }
 
-  async function loadPages(freshAfter: EpochMs): Promise<Row[]> {
+  async function loadPage(pageNo: number, previousCount: number, freshAfter: EpochMs) {
+    const stored = await cache.read(getCacheKey(pageNo), pageSchema);
+    if (stored && freshAfter <= stored.fetchedAt && stored.fetchedAt <= clock.getNow())
+      return stored;
+    return sharePageRequest(String(pageNo), () => requestPage(pageNo, previousCount));
+  }
+
+  async function collectRows(
+    getPage: (pageNo: number, previousCount: number) => Promise<Page | null>,
+  ): Promise<Row[]> {
     const pages: Page[] = [];
-    while (!pages.at(-1)?.isLast) {
-      const pageNo = pages.length + 1;
-      const stored = await cache.read(getCacheKey(pageNo), pageSchema);
-      const isFresh =
-        stored && stored.fetchedAt >= freshAfter && stored.fetchedAt <= clock.getNow();
-      pages.push(isFresh ? stored : await requestPage(pageNo, pages.at(-1)?.receivedCount ?? 0));
+    let page = await getPage(1, 0);
+    while (page) {
+      pages.push(page);
+      page = page.isLast ? null : await getPage(pages.length + 1, page.receivedCount);
     }
     return pages.flatMap(({ rows }) => rows);
   }
 
   return {
-    load: (freshAfter) => shareLoad(String(freshAfter), () => loadPages(freshAfter)),
-
-    async readStored() {
-      const pages: Page[] = [];
-      while (!pages.at(-1)?.isLast) {
-        const page = await cache.read(getCacheKey(pages.length + 1), pageSchema);
-        if (!page) break;
-        pages.push(page);
-      }
-      return pages.flatMap(({ rows }) => rows);
-    },
+    load: (freshAfter) =>
+      shareLoad(String(freshAfter), () =>
+        collectRows((pageNo, previousCount) => loadPage(pageNo, previousCount, freshAfter)),
+      ),
+    readStored: () => collectRows((pageNo) => cache.read(getCacheKey(pageNo), pageSchema)),
   };
 }

@@ -10,6 +10,7 @@ import {
   getKoreanDate,
   getKoreanMidnight,
 } from '../../domain/time/koreanTime';
+import type { RequestParams } from './operations';
 import { createPagedList, type PagedList, type SourceContext } from './pagedList';
 import {
   areaRowSchema,
@@ -19,7 +20,7 @@ import {
 } from './replyRows';
 
 /** The shopping type is mostly chain shops, so only its market class is requested. */
-const PROVINCE_FILTERS = [
+const PROVINCE_FILTERS: (RequestParams & { contentTypeId: string })[] = [
   { contentTypeId: CONTENT_TYPES.attraction },
   { contentTypeId: CONTENT_TYPES.culture },
   { contentTypeId: CONTENT_TYPES.shopping, lclsSystm1: 'SH', lclsSystm2: 'SH06' },

@@ -25,10 +25,12 @@ export function createPlaceSource(context: SourceContext, roadNetwork: RoadNetwo
 
   async function loadListings(gridKey: GridKey, freshAfter: EpochMs) {
     const lists = await placeLists.load(getGridBounds(gridKey), freshAfter);
-    const [provinceError] = lists.provinceErrors;
     // Province bounds overlap, so a failed province matters when no other covers the cell.
-    if (provinceError && !lists.listings.some((listing) => getGridKey(listing) === gridKey)) {
-      throw provinceError;
+    if (
+      lists.provinceErrors.length > 0 &&
+      !lists.listings.some((listing) => getGridKey(listing) === gridKey)
+    ) {
+      throw lists.provinceErrors[0];
     }
     return {
       provinceListings: lists.listings,
