@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { routeDistanceSchema } from '../progress/routeProgress';
+import { isTripIdle } from '../radar/motion';
 import { createRadarState, radarStateSchema } from '../radar/radarState';
 import type { RadarEvent } from '../radar/types';
 import type { EpochMs } from '../time/koreanTime';

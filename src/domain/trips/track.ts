@@ -1,17 +1,15 @@
 import { getDistanceM } from '../geo/distance';
+import { getTravelDistanceM, MAX_SPEED_KMH } from '../radar/speed';
 import { MINUTE_MS, SECOND_MS } from '../time/koreanTime';
 import type { TrackPoint } from './trackPoint';
 
 /** The longest silence, such as a tunnel, that still joins two points. */
 export const MAX_GAP_MS = 10 * MINUTE_MS;
 
-/** 200 km/h. */
-export const MAX_SPEED_MPS = 200 / 3.6;
-
 function isGap(previous: TrackPoint, point: TrackPoint): boolean {
   const elapsedMs = point.at - previous.at;
   // Stored times are whole seconds, so the true interval can be a second longer.
-  const maxDistanceM = MAX_SPEED_MPS * (elapsedMs / SECOND_MS + 1);
+  const maxDistanceM = getTravelDistanceM(MAX_SPEED_KMH, elapsedMs + SECOND_MS);
   return elapsedMs > MAX_GAP_MS || getDistanceM(previous, point) > maxDistanceM;
 }
 
