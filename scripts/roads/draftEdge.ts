@@ -30,5 +30,5 @@ export function toEdgeFeature(
 /** Lets a stage of the import query its input with the app's own spatial index and graph. */
 export function createDraftNetwork(edges: readonly DraftEdge[]): RoadNetwork {
   const features = edges.map((edge) => toEdgeFeature(edge));
-  return createRoadNetwork({ type: 'FeatureCollection', editionId: 'draft', features });
+  return createRoadNetwork({ editionId: 'draft', features });
 }

@@ -1,12 +1,22 @@
 import { getBoundsAround } from '../geo/distance';
-import type { Coordinate } from '../geo/types';
+import type { Coordinate, Line } from '../geo/types';
 import { measureVertexOffsetsM } from './lineMeasure';
 import { findNearestSegmentPoint, toEdgeProjection, type NearestSegmentPoint } from './projection';
 import { createSegmentIndex } from './segmentIndex';
-import type { RoadEdge, RoadEdgeFeature, RoadNetwork, RoadNetworkData } from './types';
+import type { RoadEdge, RoadEdgeFeature, RoadNetwork } from './types';
+
+/** `RoadNetworkData` as TypeScript infers it from an imported JSON file, which has no tuples. */
+interface RoadNetworkJson {
+  editionId: string;
+  features: readonly RoadEdgeJson[];
+}
+
+interface RoadEdgeJson extends Pick<RoadEdgeFeature, 'properties'> {
+  geometry: { coordinates: readonly (readonly number[])[] };
+}
 
 /** Indexes the importer's output. The edges share their coordinate arrays with `data`. */
-export function createRoadNetwork(data: RoadNetworkData): RoadNetwork {
+export function createRoadNetwork(data: RoadNetworkJson): RoadNetwork {
   const edges = data.features.map(toRoadEdge);
   const edgesByNode = groupEdgesByNode(edges);
   const segmentIndex = createSegmentIndex(edges);
@@ -46,9 +56,9 @@ export function createRoadNetwork(data: RoadNetworkData): RoadNetwork {
   };
 }
 
-function toRoadEdge({ properties, geometry }: RoadEdgeFeature, index: number): RoadEdge {
+function toRoadEdge({ properties, geometry }: RoadEdgeJson, index: number): RoadEdge {
   const { routeId, sharedRouteIds, fromNode, toNode, lengthM } = properties;
-  const { coordinates } = geometry;
+  const coordinates = geometry.coordinates as Line;
   return { index, routeId, sharedRouteIds, fromNode, toNode, lengthM, coordinates };
 }
 
