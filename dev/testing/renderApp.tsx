@@ -47,6 +47,10 @@ export async function renderApp({
     ...app,
     getPathname: () => router.getPathname(),
     drive: (from: Coordinate, to: Coordinate) => act(() => app.drive(from, to)),
+    async setForeground(isForeground: boolean): Promise<void> {
+      act(() => app.services.lifecycle.setForeground(isForeground));
+      await flushUpdates();
+    },
     /** Delivers one fix through the foreground watcher. */
     async emitFix(coordinate: Coordinate): Promise<void> {
       act(() => app.services.location.emitFix(app.createFix(coordinate)));

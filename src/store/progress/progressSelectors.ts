@@ -23,8 +23,13 @@ export const selectDistanceByRoute = createSelector(
   },
 );
 
+export const selectCollectedRouteIds = createSelector(selectDistanceByRoute, (distanceByRoute) =>
+  ROUTES.map(({ routeId }) => routeId).filter((routeId) =>
+    isRouteCollected(distanceByRoute[routeId]),
+  ),
+);
+
 /** The N of "N / 51". */
 export function selectCollectedRouteCount(state: RootState): number {
-  const distanceByRoute = selectDistanceByRoute(state);
-  return ROUTES.filter(({ routeId }) => isRouteCollected(distanceByRoute[routeId])).length;
+  return selectCollectedRouteIds(state).length;
 }

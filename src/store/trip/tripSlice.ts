@@ -35,6 +35,7 @@ export const tripSlice = createSlice({
   },
   selectors: {
     selectTrip: (state) => state.active?.trip ?? null,
+    selectRadar: (state) => state.active?.radar ?? null,
     selectCard: (state) => state.active?.radar.card ?? null,
     selectAnnouncedPlaceIds: createSelector(
       (state: TripState) => state.log.announcements,
@@ -48,5 +49,10 @@ export const tripSlice = createSlice({
 
 export const { tripUpdated, checkpointFailureChanged, tripArchived } = tripSlice.actions;
 
-export const { selectTrip, selectCard, selectAnnouncedPlaceIds, selectIsRadarRunning } =
-  tripSlice.selectors;
+export const {
+  selectTrip,
+  selectRadar,
+  selectCard,
+  selectAnnouncedPlaceIds,
+  selectIsRadarRunning,
+} = tripSlice.selectors;

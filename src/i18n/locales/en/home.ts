@@ -1,1 +1,19 @@
-export const home = {};
+export const home = {
+  title: 'Pick a *road*',
+  records: 'Records',
+  collection: 'Collection',
+  savedPlaces: 'Saved places',
+  settings: 'Settings',
+  yourPosition: 'Your position',
+  locating: 'Finding where you are…',
+  roadCount: (count: number) => `${count} national ${count === 1 ? 'road' : 'roads'} within 15 km`,
+  onlyFarRoad: 'No national road within 15 km. This is the nearest.',
+  noRoadAnywhere: "Gilmok's roads are on the Korean mainland. See you there.",
+  marketDayHint: (name: string) => `Market day today: ${name}`,
+  festivalHint: (name: string, reasonText: string) => `${name} ${reasonText}`,
+  relatedHint: (name: string) => `Many people look for this together: ${name}`,
+  resumeTrip: (routeName: string) => `Resume your trip on ${routeName}`,
+  unsavedTrip: "Your last trip isn't saved yet",
+  review: 'Review',
+  noTiles: 'Map unavailable, showing roads only',
+};

@@ -6,6 +6,7 @@ import { driving } from './driving';
 import { format } from './format';
 import { home } from './home';
 import { journal } from './journal';
+import { navigation } from './navigation';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
 import { place } from './place';
@@ -24,6 +25,7 @@ export const en = {
   format,
   home,
   journal,
+  navigation,
   onboarding,
   permissions,
   place,

@@ -1,3 +1,21 @@
 import type { Strings } from '../en';
 
-export const home: Strings['home'] = {};
+export const home: Strings['home'] = {
+  title: '어느 *길*로 갈까요?',
+  records: '기록',
+  collection: '수집',
+  savedPlaces: '저장한 곳',
+  settings: '설정',
+  yourPosition: '내 위치',
+  locating: '위치를 찾고 있어요…',
+  roadCount: (count) => `15 km 안에 국도 ${count}개`,
+  onlyFarRoad: '15 km 안에는 국도가 없어요. 가장 가까운 길이에요.',
+  noRoadAnywhere: '길목의 국도는 우리나라 육지에 있어요. 거기서 만나요.',
+  marketDayHint: (name) => `오늘 장날: ${name}`,
+  festivalHint: (name, reasonText) => `${name}, ${reasonText}`,
+  relatedHint: (name) => `함께 많이 찾는 곳: ${name}`,
+  resumeTrip: (routeName) => `${routeName} 여행 이어서 가기`,
+  unsavedTrip: '지난 여행을 아직 저장하지 않았어요',
+  review: '보기',
+  noTiles: '지도를 불러오지 못해 국도만 보여요',
+};

@@ -7,6 +7,7 @@ import { driving } from './driving';
 import { format } from './format';
 import { home } from './home';
 import { journal } from './journal';
+import { navigation } from './navigation';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
 import { place } from './place';
@@ -25,6 +26,7 @@ export const ko: Strings = {
   format,
   home,
   journal,
+  navigation,
   onboarding,
   permissions,
   place,

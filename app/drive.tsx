@@ -1,0 +1,1 @@
+export { DrivingScreen as default } from '../src/screens/driving/DrivingScreen';

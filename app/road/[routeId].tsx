@@ -1,0 +1,1 @@
+export { DirectionScreen as default } from '../../src/screens/direction/DirectionScreen';

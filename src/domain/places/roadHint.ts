@@ -1,0 +1,43 @@
+import { findNearbyRoutes } from '../roads/nearbyRoutes';
+import type { RoadNetwork, RouteId } from '../roads/types';
+import type { EpochMs } from '../time/koreanTime';
+import { getReason, isEligible } from './eligibility';
+import type { Category, Place, Reason } from './place';
+
+const MAX_ROAD_DISTANCE_M = 2000;
+
+/** A place worth naming in the road list. With no `reason`, visitors look for it with others. */
+export interface RoadHint {
+  place: Place;
+  reason: Exclude<Reason, { kind: 'sunset' }> | null;
+}
+
+interface HintContext {
+  network: RoadNetwork;
+  now: EpochMs;
+  sunset: EpochMs;
+  enabledCategories: readonly Category[];
+}
+
+function getHint(place: Place, { now, sunset, enabledCategories }: HintContext): RoadHint | null {
+  if (!isEligible(place, now, sunset, enabledCategories)) return null;
+  const reason = getReason(place, now, sunset);
+  if (reason && reason.kind !== 'sunset') return { place, reason };
+  return place.hintText ? { place, reason: null } : null;
+}
+
+/** Gives each route at most one hint, time-limited first, from the places that it is nearest to. */
+export function findRoadHints(
+  places: readonly Place[],
+  context: HintContext,
+): Map<RouteId, RoadHint> {
+  const hints = places.flatMap((place) => getHint(place, context) ?? []);
+  const hintByRouteId = new Map<RouteId, RoadHint>();
+  for (const hint of hints.sort(
+    (first, second) => Number(!first.reason) - Number(!second.reason),
+  )) {
+    const [route] = findNearbyRoutes(context.network, hint.place, MAX_ROAD_DISTANCE_M);
+    if (route && !hintByRouteId.has(route.routeId)) hintByRouteId.set(route.routeId, hint);
+  }
+  return hintByRouteId;
+}

@@ -1,0 +1,74 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NotFound } from '../../components/NotFound';
+import { BackButton, useBottomPadding } from '../../components/ui';
+import { findRoute, type Route } from '../../domain/roads/routeCatalogue';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { usePosition } from '../../hooks/usePosition';
+import { useColors } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme';
+import { RouteMap } from './RouteMap';
+import { RouteSummary } from './RouteSummary';
+import { TripForm } from './TripForm';
+
+function Direction({ route }: { route: Route }) {
+  const colors = useColors();
+  const { top, left, right } = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const position = usePosition();
+  const { size, onLayout } = useLayoutSize();
+  const isLandscape = size.width > size.height;
+  return (
+    <View
+      style={[
+        styles.screen,
+        isLandscape && styles.landscapeScreen,
+        { backgroundColor: colors.mapWater },
+      ]}
+      onLayout={onLayout}
+    >
+      <View style={styles.map}>
+        <RouteMap route={route} position={position} />
+      </View>
+      <View
+        style={[
+          isLandscape ? [styles.sidePanel, { paddingRight: right }] : styles.bottomPanel,
+          { backgroundColor: colors.background, borderColor: colors.outline },
+        ]}
+      >
+        <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom }]}>
+          <RouteSummary route={route} position={position} />
+          <TripForm route={route} />
+        </ScrollView>
+      </View>
+      <View style={[styles.backButton, { top: top + spacing.sm, left: left + spacing.md }]}>
+        <BackButton />
+      </View>
+    </View>
+  );
+}
+
+export function DirectionScreen() {
+  const { routeId } = useLocalSearchParams<{ routeId: string }>();
+  const route = findRoute(routeId);
+  return route ? <Direction route={route} /> : <NotFound />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  landscapeScreen: { flexDirection: 'row' },
+  map: { flex: 1 },
+  bottomPanel: {
+    maxHeight: '72%',
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+  },
+  sidePanel: { width: '55%', borderLeftWidth: 1 },
+  content: { gap: 12, padding: spacing.md, paddingTop: 20 },
+  backButton: { position: 'absolute' },
+});

@@ -1,0 +1,107 @@
+import { useRouter } from 'expo-router';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+
+import { CategoryPill } from '../../components/CategoryPill';
+import { PlaceName } from '../../components/PlaceName';
+import { PlacePhoto } from '../../components/PlacePhoto';
+import { AppText, ProgressBar, Touchable, usePanelStyle } from '../../components/ui';
+import { getPlaceName } from '../../domain/places/placeName';
+import type { Card } from '../../domain/radar/card';
+import { useLanguage, useStrings } from '../../hooks/useStrings';
+import { formatDistance } from '../../i18n/formatNumbers';
+import { CATEGORY_COLOR_NAMES, MOTION_DURATION_MS, radii, spacing } from '../../theme';
+import { CardActions } from './CardActions';
+
+const BESIDE_ROAD_DISTANCE_M = 100;
+
+/** A name of more characters drops one type size, to stay within two lines. */
+const LONG_NAME_LENGTH = { ko: 16, en: 30 };
+
+function CardSummary({ card }: { card: Card }) {
+  const strings = useStrings();
+  const language = useLanguage();
+  const { place, category, reason, etaMin, side, lateralOffsetM } = card;
+  const isNameLong = getPlaceName(place.name, language).length > LONG_NAME_LENGTH[language];
+  const offsetText =
+    lateralOffsetM < BESIDE_ROAD_DISTANCE_M
+      ? strings.driving.besideRoad
+      : strings.driving.offRoad(formatDistance(lateralOffsetM));
+  return (
+    <>
+      <View style={styles.etaRow}>
+        <View accessible aria-label={strings.driving.eta(etaMin)} style={styles.eta}>
+          <AppText isFigure variant="hero">
+            {etaMin < 1 ? '<1' : etaMin}
+          </AppText>
+          <AppText variant="subtitle" color="foregroundSubtle">
+            {strings.driving.minutes}
+          </AppText>
+        </View>
+        <CategoryPill category={category} />
+      </View>
+      <PlaceName name={place.name} variant={isNameLong ? 'title' : 'headline'} numberOfLines={2} />
+      {reason && (
+        <AppText variant="title" color={CATEGORY_COLOR_NAMES[category]} maxFontSizeMultiplier={1.2}>
+          {strings.place.reason(reason)}
+        </AppText>
+      )}
+      <AppText color="foregroundSubtle" maxFontSizeMultiplier={1.4}>
+        {`${strings.place.sides[side]} · ${offsetText}`}
+      </AppText>
+    </>
+  );
+}
+
+/** The photo takes whatever room the text and the actions leave, and the actions never scroll away. */
+export function PlaceCard({ card, isLandscape }: { card: Card; isLandscape: boolean }) {
+  const router = useRouter();
+  const { driving } = useStrings();
+  const panelStyle = usePanelStyle();
+  const { place, category, distanceM, initialDistanceM } = card;
+  const openDetail = () =>
+    router.navigate({ pathname: '/place/[placeId]', params: { placeId: place.placeId } });
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(MOTION_DURATION_MS)}
+      exiting={FadeOut.duration(MOTION_DURATION_MS)}
+      style={[panelStyle, styles.card, isLandscape && styles.landscapeCard]}
+    >
+      <Touchable accessible={false} role="none" onPress={openDetail} style={styles.photo}>
+        <PlacePhoto place={place} style={StyleSheet.absoluteFill} iconSize={64} />
+      </Touchable>
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <ScrollView bounces={false}>
+          <Touchable
+            accessibilityHint={driving.openDetail}
+            onPress={openDetail}
+            style={styles.summary}
+          >
+            <CardSummary card={card} />
+          </Touchable>
+        </ScrollView>
+        <ProgressBar
+          share={1 - distanceM / initialDistanceM}
+          color={CATEGORY_COLOR_NAMES[category]}
+        />
+        <CardActions place={place} isGoing={card.isGoing} />
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, borderRadius: radii.xl },
+  landscapeCard: { flexDirection: 'row' },
+  photo: { flex: 1 },
+  body: { flexShrink: 1, gap: 12, padding: spacing.md, paddingTop: 12 },
+  landscapeBody: { width: '64%' },
+  summary: { gap: spacing.xs },
+  etaRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  eta: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+});

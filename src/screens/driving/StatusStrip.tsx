@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, RouteShield, Statistic } from '../../components/ui';
+import { getKoreanDate } from '../../domain/time/koreanTime';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useNow } from '../../hooks/useNow';
+import { useStrings } from '../../hooks/useStrings';
+import { formatClockTime } from '../../i18n/formatNumbers';
+import { selectNextSunset } from '../../store/places/placeSelectors';
+import { selectRadar, selectTrip } from '../../store/trip/tripSlice';
+import { setTripVoice } from '../../store/trip/tripThunks';
+import { spacing } from '../../theme';
+
+const NO_VALUE = '–';
+
+/** Both shields of a shared stretch; off the national roads, the last one in outline. */
+function RoadShields() {
+  const road = useAppSelector((state) => selectRadar(state)?.road);
+  const followedRouteId = useAppSelector((state) => selectRadar(state)?.followedRouteId ?? '');
+  const [otherRouteId] = road?.otherRouteIds ?? [];
+  return (
+    <View style={styles.shields}>
+      <RouteShield
+        routeId={road?.routeId ?? followedRouteId}
+        width={otherRouteId ? 56 : 76}
+        isMuted={!road}
+      />
+      {otherRouteId && <RouteShield routeId={otherRouteId} width={40} />}
+    </View>
+  );
+}
+
+function VoiceButton() {
+  const dispatch = useAppDispatch();
+  const { driving } = useStrings();
+  const voiceOn = useAppSelector((state) => selectTrip(state)?.voiceOn);
+  return (
+    <IconButton
+      icon={voiceOn ? 'volume-high' : 'volume-mute'}
+      color={voiceOn ? 'foreground' : 'foregroundSubtle'}
+      label={voiceOn ? driving.mute : driving.unmute}
+      onPress={() => void dispatch(setTripVoice(!voiceOn))}
+    />
+  );
+}
+
+export function StatusStrip({ isVertical }: { isVertical: boolean }) {
+  const { driving } = useStrings();
+  const position = useAppSelector((state) => selectRadar(state)?.position);
+  const now = Math.max(useNow(), position?.at ?? 0);
+  const sunset = useAppSelector((state) => position && selectNextSunset(state, position, now));
+  const isTomorrow = sunset && getKoreanDate(sunset) !== getKoreanDate(now);
+  const align = isVertical ? 'left' : 'center';
+  const variant = isVertical ? 'display' : 'title';
+
+  const figures = (
+    <>
+      <Statistic
+        align={align}
+        variant={variant}
+        value={position ? String(Math.round(position.speedKmh)) : NO_VALUE}
+        caption={driving.speedUnit}
+      />
+      <Statistic
+        align={align}
+        variant={variant}
+        value={sunset ? formatClockTime(sunset) : NO_VALUE}
+        caption={isTomorrow ? driving.sunsetTomorrow : driving.sunset}
+      />
+    </>
+  );
+  return (
+    <View style={styles.strip}>
+      <View style={styles.row}>
+        <RoadShields />
+        {!isVertical && figures}
+        <VoiceButton />
+      </View>
+      {isVertical && figures}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 56,
+  },
+  shields: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});
