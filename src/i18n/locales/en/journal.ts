@@ -1,1 +1,77 @@
-export const journal = {};
+import { getDayPeriod } from '../../../domain/journal/tripSummary';
+import { toKoreanTime, type EpochMs } from '../../../domain/time/koreanTime';
+
+const formatStopCount = (count: number) => (count === 1 ? '1 stop' : `${count} stops`);
+
+export const journal = {
+  defaultTitle: (startedAt: EpochMs, routeId: string) =>
+    `${toKoreanTime(startedAt).format('dddd')} ${getDayPeriod(startedAt)} on Route ${routeId}`,
+  list: {
+    title: 'Records',
+    collection: 'Collection',
+    emptyTitle: 'No trips yet — pick a road to begin',
+    emptyBody: 'End a trip, and its road and stops are kept here with a poster.',
+    pickRoad: 'Pick a road',
+    privacyNote: 'Your records stay on this phone only.',
+    unsaved: 'Not saved yet',
+    stopCount: formatStopCount,
+  },
+  record: {
+    notFound: 'This record was deleted, or is no longer on this phone.',
+    edit: 'Edit',
+    cover: 'Cover photo',
+    path: 'The road',
+    noTrack: 'No location was recorded on this trip.',
+    trackFailed: "Couldn't load the road you drove.",
+    stops: 'Stops',
+    noStops: 'No stops this time. Places you mark with “I’m going” appear here.',
+  },
+  editor: {
+    summaryTitle: 'Trip summary',
+    editTitle: 'Edit record',
+    stationaryTrip: 'This trip barely moved. Keep it anyway, or delete it.',
+    titleLabel: 'Title',
+    notesLabel: 'Notes',
+    notesPlaceholder: 'What do you want to remember?',
+    characterCount: (count: string, limit: string) => `${count} of ${limit} characters`,
+    tooLong: (excess: string) => `Too long by ${excess}. Shorten it to save.`,
+    limitExceeded: 'Shorten the title or notes to save.',
+    coverLabel: 'Cover',
+    chooseCover: 'Choose cover',
+    changeCover: 'Change cover',
+    removeCover: 'Remove cover',
+    coverHint: 'Without a cover, the poster takes its place.',
+    coverDenied: 'Allow access to Photos to choose a cover.',
+    openSettings: 'Open Settings',
+    settingsFailed: "Couldn't open Settings.",
+    coverFailed: "Couldn't open that photo. Try another one.",
+    firstSaveHint: 'Saving also adds the poster to Photos.',
+    discardTitle: 'Discard your changes?',
+    discardBody: "The trip stays in Records, but what you changed here won't be saved.",
+    discard: 'Discard changes',
+    keepEditing: 'Keep editing',
+  },
+  saveResults: {
+    saved: 'Record saved',
+    exported: 'Record saved, and the poster is in Photos',
+    posterFailed: "Record saved, but its poster couldn't be made. Try Export poster.",
+    denied: 'Record saved. To add the poster to Photos, allow access in Settings.',
+    exportFailed: "Record saved, but the poster couldn't be added to Photos.",
+  },
+  poster: {
+    title: 'Poster',
+    description: 'Your road as one picture, sharp enough to print.',
+    view: 'View poster',
+    export: 'Export poster',
+    exported: 'Poster saved to Photos',
+    exportDenied: "Couldn't export the poster. Allow access to Photos in Settings.",
+    exportFailed: "Couldn't export the poster. Try again.",
+  },
+  deletion: {
+    action: 'Delete trip',
+    title: 'Delete this trip?',
+    body: 'Its road, notes, cover and poster are removed from the app for good. Your route progress stays.',
+    done: 'Trip deleted',
+    failed: "Couldn't delete the trip. Try again.",
+  },
+};

@@ -1,0 +1,1 @@
+export { JournalListScreen as default } from '../../src/screens/journalList/JournalListScreen';
