@@ -2,7 +2,8 @@
 
 export const MINUTES_PER_DAY = 24 * 60;
 
-export type Season = 'warm' | 'cold' | 'summer' | 'spring' | 'autumn' | 'vacation' | 'undefined';
+export type Season =
+  'warm' | 'cold' | 'summer' | 'spring' | 'autumn' | 'semester' | 'vacation' | 'undefined';
 
 export type LunarHoliday = '설날' | '추석';
 
@@ -11,7 +12,7 @@ export type DayPattern = (
   | { kind: 'weekdays'; weekdays: number[] }
   /** `ordinals` count occurrences in the month from 1, and -1 is the last. */
   | { kind: 'nthWeekdays'; weekdays: number[]; ordinals: number[] }
-  | { kind: 'workday' | 'weekend' | 'holiday' | 'dayAfterHoliday' }
+  | { kind: 'workday' | 'weekend' | 'holiday' | 'workdayHoliday' | 'dayAfterHoliday' }
   | { kind: 'namedHoliday'; name: string }
   | { kind: 'lunarHoliday'; name: LunarHoliday; dayOffset: number }
   | { kind: 'dayOfMonth'; day: number }
@@ -45,7 +46,7 @@ export interface TimeSpan {
 /** A time within the opening hours at which visitors are not admitted. */
 export type Restriction = { filter: DayFilter } & (
   | { kind: 'break'; span: TimeSpan; isUncertain: boolean }
-  | { kind: 'lastEntry'; minute: number }
+  | { kind: 'lastEntry'; time: TimePoint }
   | { kind: 'lastEntryBeforeClose'; minutes: number }
 );
 

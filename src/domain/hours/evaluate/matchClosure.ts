@@ -6,17 +6,26 @@ import { matchFilter, matchHoliday } from './matchDay';
 /** The longest run of public holidays that can postpone a closure. */
 const MAX_POSTPONED_DAYS = 6;
 
-/** Returns whether the whole place is closed on `day`. */
-export function matchClosure(rules: ClosureRule[], day: CalendarDay): Match {
-  const matchFacility = (facility: string) =>
-    matchAny(
-      rules.filter((rule) => rule.facility === facility).map((rule) => matchRule(rule, day)),
-    );
+/** Returns whether `rules`, which may name several facilities, close the whole place on `day`. */
+export function matchPlaceClosure(rules: ClosureRule[], day: CalendarDay): Match {
   const facilities = new Set(rules.map((rule) => rule.facility).filter((name) => name !== ''));
-  const matches = [...facilities].map(matchFacility);
+  const matches = [...facilities].map((facility) => matchFacilityClosure(rules, facility, day));
   // One closed facility does not close the place, but it may be the one that the hours are for.
   const areAllClosed = matches.length > 1 && matchAll(matches) === 'yes';
-  return matchAny([matchFacility(''), weakenMatch(matchAny(matches), !areAllClosed)]);
+  return matchAny([
+    matchFacilityClosure(rules, '', day),
+    weakenMatch(matchAny(matches), !areAllClosed),
+  ]);
+}
+
+export function matchFacilityClosure(
+  rules: ClosureRule[],
+  facility: string,
+  day: CalendarDay,
+): Match {
+  return matchAny(
+    rules.filter((rule) => rule.facility === facility).map((rule) => matchRule(rule, day)),
+  );
 }
 
 function matchRule(rule: ClosureRule, day: CalendarDay): Match {

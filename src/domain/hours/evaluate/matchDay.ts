@@ -11,6 +11,7 @@ const SEASON_MONTHS: Record<Season, { certain: number[]; possible: number[] }> =
   summer: { certain: [7, 8], possible: [4, 5, 6, 9, 10] },
   spring: { certain: [4], possible: [3, 5, 6] },
   autumn: { certain: [10], possible: [9, 11] },
+  semester: { certain: [3, 4, 5, 9, 10, 11], possible: [2, 6, 7, 8, 12] },
   vacation: { certain: [], possible: [12, 1, 2, 6, 7, 8] },
   undefined: { certain: [], possible: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] },
 };
@@ -47,6 +48,8 @@ function matchLiterally(pattern: DayPattern, day: CalendarDay): Match {
       return matchWeekend(day);
     case 'holiday':
       return matchHoliday(day);
+    case 'workdayHoliday':
+      return isWeekend(day) ? 'no' : matchHoliday(day);
     case 'dayAfterHoliday':
       // Providers usually waive this closure on a weekend or on another holiday.
       return weakenMatch(matchHoliday(addDays(day, -1)), matchWeekend(day) !== 'no');
@@ -67,9 +70,13 @@ function matchLiterally(pattern: DayPattern, day: CalendarDay): Match {
   }
 }
 
+function isWeekend({ weekday }: CalendarDay): boolean {
+  return weekday === 0 || weekday === 6;
+}
+
 /** Some providers count a public holiday with the weekend, and some do not. */
 function matchWeekend(day: CalendarDay): Match {
-  return day.weekday === 0 || day.weekday === 6 ? 'yes' : weakenMatch(matchHoliday(day), true);
+  return isWeekend(day) ? 'yes' : weakenMatch(matchHoliday(day), true);
 }
 
 function hasOrdinal(day: CalendarDay, ordinals: number[]): boolean {

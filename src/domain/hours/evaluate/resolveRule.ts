@@ -54,6 +54,16 @@ function getBreaks(rule: HoursRule, day: CalendarDay, bound: Bound): OpeningPeri
   });
 }
 
+function resolveLastEntry(
+  time: TimePoint,
+  period: OpeningPeriod,
+  day: CalendarDay,
+  bound: Bound,
+): number {
+  const { closeMinute } = resolveSpan({ start: time, end: time }, day, bound);
+  return closeMinute < period.openMinute ? closeMinute + MINUTES_PER_DAY : closeMinute;
+}
+
 function applyLastEntry(
   period: OpeningPeriod,
   rule: HoursRule,
@@ -65,7 +75,7 @@ function applyLastEntry(
     const match = matchFilter(restriction.filter, day);
     const minute =
       restriction.kind === 'lastEntry'
-        ? restriction.minute + (restriction.minute < period.openMinute ? MINUTES_PER_DAY : 0)
+        ? resolveLastEntry(restriction.time, period, day, bound)
         : period.closeMinute - restriction.minutes;
     const isInPeriod = period.openMinute < minute && minute <= period.closeMinute;
     return match !== 'no' && isInPeriod ? [{ minute, match }] : [];

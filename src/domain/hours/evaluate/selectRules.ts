@@ -73,6 +73,7 @@ function estimateDaysPerYear(pattern: DayPattern): number {
     case 'dayOfMonth':
       return 12;
     case 'holiday':
+    case 'workdayHoliday':
     case 'dayAfterHoliday':
       return 20;
     case 'weekdays':

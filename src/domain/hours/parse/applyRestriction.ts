@@ -34,8 +34,8 @@ export function applyRestriction(statement: Statement, entries: SourcedRule[]): 
 }
 
 function createRestrictions(statement: Statement, entries: SourcedRule[]): Restriction[] {
-  const { time, context, ownFilter: filter, label } = statement;
-  const isBan = hasToken(context, 'closed');
+  const { time, context, subject, ownFilter: filter, label } = statement;
+  const isBan = hasToken(subject, 'closed');
   const isAboutEntry = hasToken(context, 'entry', 'deadline');
   const createBreak = (span: TimeSpan, isUncertain: boolean): Restriction => ({
     kind: 'break',
@@ -46,17 +46,18 @@ function createRestrictions(statement: Statement, entries: SourcedRule[]): Restr
 
   switch (time.kind) {
     case 'alwaysOpen':
+    case 'extension':
       return [];
     case 'beforeClose':
       return isAboutEntry ? [{ kind: 'lastEntryBeforeClose', filter, minutes: time.minutes }] : [];
     case 'span': {
       const { start, end } = time.span;
       const isShort = end.anchor === 'midnight' && end.minute - start.minute <= MAX_BREAK_MINUTES;
-      if (isShort && hasToken(context, 'break')) return [createBreak(time.span, false)];
-      if (isBan && isBanSpan(statement, entries))
-        return [createBreak(time.span, !isShort || label !== '')];
+      const isBreak = hasToken(context, 'break') || hasToken(subject, 'except');
+      if (isShort && isBreak) return [createBreak(time.span, false)];
+      if (isBan) return [createBreak(time.span, !isShort || label !== '')];
       return isAboutEntry && isEntrySpan(time.span, statement, entries)
-        ? [{ kind: 'lastEntry', filter, minute: end.minute }]
+        ? [{ kind: 'lastEntry', filter, time: end }]
         : [];
     }
     case 'time': {
@@ -68,18 +69,9 @@ function createRestrictions(statement: Statement, entries: SourcedRule[]): Restr
       const isLastEntry = hasToken(context, 'deadline')
         ? hasToken(context, 'entry') || isEveryDay(filter)
         : hasToken(context, 'entry') && time.relation === 'until';
-      return isLastEntry && time.time.anchor === 'midnight'
-        ? [{ kind: 'lastEntry', filter, minute: time.time.minute }]
-        : [];
+      return isLastEntry ? [{ kind: 'lastEntry', filter, time: time.time }] : [];
     }
   }
-}
-
-/** "※ 22:00~05:00 출입 통제" is a ban, and "09:00~18:00 (월요일 휴무)" is not. */
-function isBanSpan({ isAside, context }: Statement, entries: SourcedRule[]): boolean {
-  const closedIndex = context.findIndex((token) => token.kind === 'closed');
-  const isInOtherParentheses = !isAside && hasToken(context.slice(0, closedIndex), '(', '※');
-  return !isInOtherParentheses && (entries.length > 0 || !hasToken(context, 'days'));
 }
 
 /** "입장 가능 09:00~17:00" after "09:00~18:00" gives the last entry. */
@@ -106,7 +98,9 @@ function selectTargets(
   if (last.statement.lineIndex === statement.lineIndex) return [last];
 
   const isInScope = ({ statement: { blockIndex } }: SourcedRule) =>
-    statement.isAside || blockIndex === statement.blockIndex;
+    statement.isAside ||
+    blockIndex === statement.blockIndex ||
+    last.statement.blockIndex !== statement.blockIndex;
   // An earlier rule that already has this kind of restriction was given its own.
   const isUnrestricted = (entry: SourcedRule) =>
     entry === last ||
@@ -123,7 +117,8 @@ function selectTargets(
     return (
       restriction.kind === 'lastEntryBeforeClose' ||
       candidates.length === 1 ||
-      closeMinute - restriction.minute <= MAX_SHARED_ENTRY_LEAD_MINUTES
+      restriction.time.anchor !== 'midnight' ||
+      closeMinute - restriction.time.minute <= MAX_SHARED_ENTRY_LEAD_MINUTES
     );
   });
 }

@@ -1,13 +1,13 @@
-import { type HoursRule, MINUTES_PER_DAY, type TimeSpan } from '../schedule';
+import { type HoursRule, MINUTES_PER_DAY } from '../schedule';
 import { applyRestriction, type SourcedRule } from './applyRestriction';
-import { isEveryDay } from './dayFilter';
+import { createHoursRule } from './createHoursRule';
+import { createFilter, EVERY_DAY } from './dayFilter';
 import { readStatements, type Statement } from './readStatements';
-import { createClockTime, WHOLE_DAY } from './timeLexemes';
-import { hasToken, type Token } from './token';
+import { WHOLE_DAY } from './timeLexemes';
+import { hasToken, isTimeToken, type Token } from './token';
 
-/** A lone time, such as that of a show, may admit visitors from this long before it to after it. */
-const SESSION_LEAD_MINUTES = 30;
-const SESSION_DURATION_MINUTES = 120;
+const EARLIEST_CHECK_IN_MINUTE = 12 * 60;
+const EARLIEST_CHECK_OUT_MINUTE = MINUTES_PER_DAY + 10 * 60;
 
 /** Builds the rules for the tokenised lines of an opening-hours text. */
 export function buildHoursRules(lines: Token[][]): HoursRule[] {
@@ -15,62 +15,52 @@ export function buildHoursRules(lines: Token[][]): HoursRule[] {
   for (const statement of readStatements(lines)) {
     if (isLodging(statement) || applyRestriction(statement, entries)) continue;
     const previous = entries.findLast(({ rule }) => !rule.isUncertain);
-    const rule = createRule(statement, previous);
+    const rule = createHoursRule(statement, previous);
     if (!rule) continue;
-    if (previous && continuesRule(rule, previous.rule)) previous.rule.spans.push(...rule.spans);
-    else entries.push({ rule, statement });
+    if (previous && continuesRule(rule, previous.rule)) {
+      previous.rule.spans.push(...rule.spans);
+    } else if (previous && followsEntryHours({ rule, statement }, previous)) {
+      for (const { end } of previous.rule.spans) {
+        rule.restrictions.push({ kind: 'lastEntry', filter: EVERY_DAY, time: end });
+      }
+      entries[entries.indexOf(previous)] = { rule, statement };
+    } else {
+      entries.push({ rule, statement });
+    }
   }
-  return entries.map(({ rule }) => rule);
+  return [...entries.map(({ rule }) => rule), ...lines.flatMap(createVaryingRules)];
+}
+
+/** A facility whose hours "vary", as in "공연장 : 공연마다 다름", may be open at any time. */
+function createVaryingRules(line: Token[], lineIndex: number, lines: Token[][]): HoursRule[] {
+  if (!hasToken(line, 'varies') || hasToken(line, '※', 'proviso') || line.some(isTimeToken))
+    return [];
+  const previousLine = lines[lineIndex - 1] ?? [];
+  const labelledTokens = previousLine.at(-1)?.kind === ']' ? [...previousLine, ...line] : line;
+  if (!hasToken(labelledTokens, ':', '[')) return [];
+  return [
+    {
+      facility: `line ${lineIndex}`,
+      filter: createFilter(labelledTokens),
+      spans: [WHOLE_DAY],
+      restrictions: [],
+      isAlwaysOpen: false,
+      isUncertain: true,
+    },
+  ];
 }
 
 /** Check-in and check-out times do not admit someone who is driving by. */
 function isLodging({ time, context }: Statement): boolean {
-  const isOvernight = time.kind === 'span' && time.span.end.minute > MINUTES_PER_DAY;
-  return hasToken(context, 'lodging') && (isOvernight || time.kind === 'time');
+  if (time.kind === 'time') return hasToken(context, 'lodging');
+  if (time.kind !== 'span') return false;
+  const isCheckIn = time.span.start.minute >= EARLIEST_CHECK_IN_MINUTE;
+  const isCheckOut = time.span.end.minute >= EARLIEST_CHECK_OUT_MINUTE;
+  return hasToken(context, 'lodging') ? isCheckIn || isCheckOut : isCheckIn && isCheckOut;
 }
 
-function createRule(statement: Statement, previous: SourcedRule | undefined): HoursRule | null {
-  const { time, context, filter, ownFilter, label, isAside } = statement;
-  const rule = {
-    facility: getFacility(statement, previous),
-    filter,
-    restrictions: [],
-    isAlwaysOpen: time.kind === 'alwaysOpen',
-    isUncertain:
-      (hasToken(context, 'notVisiting') && statement.headingLabel + label !== '' && !isAside) ||
-      (isAside && label !== '' && previous !== undefined),
-  };
-  if (time.kind === 'alwaysOpen') return { ...rule, spans: [WHOLE_DAY] };
-  if (time.kind === 'span') return { ...rule, spans: [time.span] };
-  if (time.kind === 'beforeClose') return null;
-
-  // "09:00~19:00 (동절기 18:00까지)" changes only the closing time.
-  const previousStart = previous?.rule.spans[0]?.start;
-  const isClosingTime = time.relation === 'until' || hasToken(context, 'deadline');
-  if (isClosingTime && previousStart && !isEveryDay(ownFilter)) {
-    return { ...rule, spans: [{ start: previousStart, end: time.time }] };
-  }
-  if (time.time.anchor !== 'midnight') return null;
-  const span = createSessionSpan(time.time.minute, time.relation);
-  return { ...rule, facility: `session ${time.time.minute}`, spans: [span], isUncertain: true };
-}
-
-function createSessionSpan(minute: number, relation: 'at' | 'until' | 'after'): TimeSpan {
-  const start = Math.max(0, minute - SESSION_LEAD_MINUTES);
-  if (relation === 'after') return { start: createClockTime(start), end: WHOLE_DAY.end };
-  const end = relation === 'at' ? minute + SESSION_DURATION_MINUTES : minute;
-  const lead = relation === 'until' ? Math.max(0, minute - 3 * SESSION_DURATION_MINUTES) : start;
-  return { start: createClockTime(lead), end: createClockTime(end) };
-}
-
-function getFacility(statement: Statement, previous: SourcedRule | undefined): string {
-  const { headingLabel, label, ownFilter, isAside, blockIndex } = statement;
-  // "※ 동절기에는 안전을 위해 09:00~16:00" amends the hours above it, whatever its other words.
-  const isAmendment = isAside && !isEveryDay(ownFilter);
-  const isUnlabelled = label === '' && previous?.statement.blockIndex === blockIndex;
-  return previous && (isAmendment || isUnlabelled)
-    ? previous.rule.facility
-    : `${headingLabel}/${label}`;
+function hasSameDays(rule: HoursRule, other: HoursRule): boolean {
+  return JSON.stringify(rule.filter) === JSON.stringify(other.filter);
 }
 
 /** "10:00~12:00 / 14:00~16:00" is one rule with two spans. */
@@ -79,8 +69,19 @@ function continuesRule(rule: HoursRule, previous: HoursRule): boolean {
   return (
     !rule.isUncertain &&
     rule.facility === previous.facility &&
-    JSON.stringify(rule.filter) === JSON.stringify(previous.filter) &&
+    hasSameDays(rule, previous) &&
     previousEnd?.anchor === 'midnight' &&
     rule.spans.every(({ start }) => start.minute >= previousEnd.minute)
+  );
+}
+
+/** "입장 09:00~17:00 / 관람 09:00~18:00" is one rule with a last entry. */
+function followsEntryHours(current: SourcedRule, previous: SourcedRule): boolean {
+  return (
+    hasToken(previous.statement.subject, 'entry') &&
+    !hasToken(current.statement.subject, 'entry') &&
+    !current.rule.isUncertain &&
+    current.rule.facility === previous.rule.facility &&
+    hasSameDays(current.rule, previous.rule)
   );
 }

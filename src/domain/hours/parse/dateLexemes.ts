@@ -7,15 +7,15 @@ const YEAR = String.raw`(?:20\d\d ?[년.-] ?|\d\d년 ?)`;
 const MONTH = String.raw`(?:1[0-2]|0?[1-9])`;
 const DAY = String.raw`(?:3[01]|[12]\d|0?[1-9])(?![\d:])`;
 const WEEKDAY_HINT = String.raw`(?: ?\([월화수목금토일]\)| [월화수목금토일](?= \d))?`;
-const MONTH_DAY = String.raw`${YEAR}?${MONTH}(?: ?월 ?${DAY} ?일|[./]${DAY}(?! ?(?:월|시|km|[째번주]))\.?)${WEEKDAY_HINT}`;
-const MONTH_PART = String.raw`${YEAR}?${MONTH} ?월(?: ?(?:초순?|중순|하순|말일?)경?(?![가-힣]{3}))?`;
+const MONTH_DAY = String.raw`${YEAR}?${MONTH}(?: ?월 ?${DAY} ?일|[./]${DAY}(?!\.\d| ?(?:월|시|km|[째번주]))[.일]?)${WEEKDAY_HINT}`;
+const MONTH_PART = String.raw`${YEAR}?${MONTH} ?월(?!요)(?: ?(?:초순?|상순|중순|하순|말일?)경?(?![가-힣]{3}))?`;
 const DATE = `(?:${MONTH_DAY}|${MONTH_PART})`;
-const RANGE_MARK = String.raw` ?(?:~|-|부터 ?~?|에서) ?(?:(?:다음 ?해|이듬해|익년) ?)?`;
+const RANGE_MARK = String.raw` ?(?:~|-|부터 ?~?|에서) ?(?:(?:다음 ?(?:해|연도?|년도?)|이듬해|익년) ?)?`;
 const NOT_AFTER_NUMBER = String.raw`(?<![\d:])`;
 
 /** The days of the month that "early", "mid" and "late" may mean. */
 const MONTH_PARTS: [RegExp, [number, number]][] = [
-  [/초/, [1, 10]],
+  [/초|상순/, [1, 10]],
   [/중순/, [10, 20]],
   [/하순|말/, [20, 31]],
 ];
@@ -76,13 +76,14 @@ const SEASON_NAMES: [string, Season[]][] = [
   ['여름철?|혹서기', ['summer']],
   ['춘절기|춘계|봄철?', ['spring']],
   ['추절기|추계|가을철?', ['autumn']],
-  ['[극준비]?성수기|비수기|학기 ?중?|혹한기|그 ?외 ?기간', ['undefined']],
+  ['학기', ['semester']],
+  ['[극준비]?성수기|비수기|혹한기|그 ?외 ?기간', ['undefined']],
 ];
 
 export const DATE_LEXEMES: Lexeme[] = [
   // "3월 1일~10월 31일", "11~2월", "7월 중순~8월 말"
   createLexeme(
-    String.raw`${NOT_AFTER_NUMBER}(${DATE}|${MONTH}(?= ?[~-] ?${MONTH} ?월))${RANGE_MARK}(${DATE}|(?<=월 ?~ ?)${MONTH}(?![\d:]))(?: ?까지)?`,
+    String.raw`${NOT_AFTER_NUMBER}(${DATE}|${MONTH}(?=${RANGE_MARK}${MONTH} ?월))${RANGE_MARK}(${DATE}|(?<=월 ?~ ?)${MONTH}(?![\d:]))(?: ?까지)?`,
     createRangeToken,
   ),
   // "10월 3일~5일"
@@ -111,13 +112,18 @@ export const DATE_LEXEMES: Lexeme[] = [
   }),
   // "7월", and the leading numbers of "3, 4, 9월"
   createLexeme(
-    String.raw`${NOT_AFTER_NUMBER}(${MONTH_PART}|${MONTH}(?=(?: ?[,·/~] ?${MONTH}){1,11} ?월))`,
-    (match) => createRangeToken(match),
+    String.raw`${NOT_AFTER_NUMBER}(${MONTH_PART}|${MONTH}(?=(?: ?[,·/~] ?${MONTH}){1,11} ?월(?!요)))`,
+    createRangeToken,
   ),
   // "매월 18일", "매월 1일, 15일"
-  createLexeme(`매[월달] ?${DAY}일?(?: ?[,·] ?${DAY}일?){0,9}(?<=일)`, ([text]) => ({
+  createLexeme(`매[월달] ?${DAY}일?(?: ?[,·/] ?${DAY}일?){0,9}(?<=일)`, ([text]) => ({
     kind: 'days',
     patterns: (text.match(/\d+/g) ?? []).map((day) => ({ kind: 'dayOfMonth', day: Number(day) })),
+  })),
+  // The default hours, in "7~8월 09:00~20:00 / 그 외 09:00~18:00"
+  createLexeme(String.raw`그 ?외 ?(?:기간|계절|시기)?(?=[ :\]]{0,3}\d{1,2}:)`, () => ({
+    kind: 'seasons',
+    patterns: [{ kind: 'dates', from: 1_01, to: 12_31 }],
   })),
   ...SEASON_NAMES.map(([source, seasons]) =>
     createLexeme(`(?<![가-힣])(?:${source})`, () => ({

@@ -1,5 +1,5 @@
 import type { DayFilter, DayPattern } from '../schedule';
-import type { Token } from './token';
+import { hasToken, type Token } from './token';
 
 export const EVERY_DAY: DayFilter = { seasons: [], days: [], exceptions: [] };
 
@@ -17,14 +17,28 @@ export function getPatterns(tokens: Token[], kind?: 'days' | 'seasons'): DayPatt
 /** Reads "일요일을 제외한 공휴일" and "주말 (공휴일 제외)" as well as plain lists of days. */
 export function createFilter(tokens: Token[]): DayFilter {
   const exceptIndex = tokens.findIndex((token) => token.kind === 'except');
-  const startIndex = tokens.slice(0, exceptIndex + 1).findLastIndex((token) => token.kind === '(');
+  const lead = tokens.slice(0, exceptIndex + 1);
+  const openIndex = lead.findLastIndex((token) => token.kind === '(');
+  const startIndex = hasToken(lead.slice(openIndex + 1), ')') ? -1 : openIndex;
   const excluded = tokens.slice(startIndex + 1, exceptIndex + 1);
   const included = [...tokens.slice(0, startIndex + 1), ...tokens.slice(exceptIndex + 1)];
+  const exceptions = getPatterns(excluded);
+  if (listsSeasonWithDays(included))
+    return { seasons: [], days: getPatterns(included), exceptions };
   return {
     seasons: getPatterns(included, 'seasons'),
     days: getPatterns(included, 'days'),
-    exceptions: getPatterns(excluded),
+    exceptions,
   };
+}
+
+/** "주말 및 성수기" is either of the two, whereas "성수기 주말" is both. */
+function listsSeasonWithDays(tokens: Token[]): boolean {
+  return tokens.some((token, index) => {
+    const neighbors = tokens.slice(Math.max(0, index - 1), index + 2);
+    const hasNamedSeason = getPatterns(neighbors).some(({ kind }) => kind === 'season');
+    return token.kind === 'separator' && hasNamedSeason && hasToken(neighbors, 'days');
+  });
 }
 
 /** Takes from `outer` whatever `inner` leaves open. */

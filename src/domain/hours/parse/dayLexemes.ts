@@ -11,11 +11,11 @@ const CONJUNCTION = ' ?(?:[,·/]|및|[과와]) ?';
 const SHORT_WEEKDAY = String.raw`(?<![가-힣\d])(?<!\d )(?!수 ?[있없]|월 ?\d ?회|일 ?\d{1,2} ?회|일 (?:경우|때))[월화수목금토일]{1,7}(?![가-힣])(?<!일일|수목|수금|일월)`;
 const WEEKDAY = `(?:[월화수목금토일]{1,7}요일|(?<=매주|\\d:\\d\\d )[월화수목금토일](?![가-힣])|${SHORT_WEEKDAY})`;
 const WEEKDAY_RANGE = `${WEEKDAY}(?: ?(?:~|-|부터) ?${WEEKDAY}(?:까지)?)?`;
-const WEEKDAY_LIST = `${WEEKDAY_RANGE}(?: ?[,·] ?${WEEKDAY_RANGE}){0,6}`;
-const ORDINAL = String.raw`(?:(?:첫|둘|두|셋|세|넷|네|다섯|[1-5]) ?(?:번 ?)?[째쨰]?|마지막|끝)(?: ?주차?)?`;
+const WEEKDAY_LIST = `${WEEKDAY_RANGE}(?: ?[,·.] ?${WEEKDAY_RANGE}){0,6}`;
+const ORDINAL = String.raw`(?:(?:첫|둘|두|셋|세|넷|네|다섯|[1-5]) ?(?:번 ?)?[째쨰쩨재]?|마지막|끝)(?: ?주차?)?`;
 const LUNAR_NAME =
   '(?:(?<![가-힣])설날?(?=$|[^가-힣]|연휴|당일|전날|명절|[과및은])|설날|구정|추석|명절)';
-const LUNAR_PART = '(?:당일|연휴|전날|전일|다음 ?날|익일|전후)';
+const LUNAR_PART = '(?:당일|연휴|(?<=[절날석] )휴일|전(?=[·,])|전날|전일|다음 ?날|익일|전후)';
 
 function parseWeekdays(text: string): number[] {
   const names = text.replace(/요일|까지| /g, '').replace(/-|부터/g, '~');
@@ -48,9 +48,9 @@ function createLunarPatterns([, nameText = '', partText = '']: RegExpExecArray):
   if (names.length === 0) names.push('설날', '추석');
 
   const isWholeBreak =
-    /연휴|전후|전.*~.*(?:다음|익일)/.test(partText) && !/연휴 ?당일/.test(partText);
+    /연휴|휴일|전후|전.*~.*(?:다음|익일)/.test(partText) && !/연휴 ?당일/.test(partText);
   const offsets = [
-    ...(isWholeBreak || /전[날일]/.test(partText) ? [-1] : []),
+    ...(isWholeBreak || partText.includes('전') ? [-1] : []),
     ...(isWholeBreak || partText === '' || partText.includes('당일') ? [0] : []),
     ...(isWholeBreak || /다음|익일/.test(partText) ? [1] : []),
   ];
@@ -75,6 +75,8 @@ function createDates(...monthDays: number[]): DayPattern[] {
 }
 
 const NAMED_DAYS: [string, DayPattern[]][] = [
+  ['(?:평일|주중) ?중? ?공휴일', [{ kind: 'workdayHoliday' }]],
+  ['연휴일?(?=[인일] ?경우| ?경우|[와과] ?겹)', [{ kind: 'holiday' }]],
   ['평일|주중', [{ kind: 'workday' }]],
   ['주말', [{ kind: 'weekend' }]],
   ['신정|새해 ?첫 ?날', createDates(101)],
@@ -96,7 +98,7 @@ const NAMED_DAYS: [string, DayPattern[]][] = [
 ];
 
 const HOLIDAY =
-  '(?:(?:법정|국정|국가|정부|관공서의?|지정) ?){0,3}(?:공휴일|(?<![연정기])(?<!(?:정기|임시) )휴일)';
+  '(?:(?:(?:법정|국정|국가|정부|관공서의?|지정) ?){0,3}공휴일|(?:법정|국정) ?휴일|(?<![가-힣])(?<!(?:정기|임시|지정|[는한]) )휴일)';
 
 function createDayLexeme(source: string, createPatterns: (match: RegExpExecArray) => DayPattern[]) {
   return createLexeme(source, (match) => ({ kind: 'days', patterns: createPatterns(match) }));
@@ -104,13 +106,17 @@ function createDayLexeme(source: string, createPatterns: (match: RegExpExecArray
 
 export const DAY_LEXEMES: Lexeme[] = [
   createDayLexeme(
-    String.raw`(?<![\d:])(${ORDINAL}(?:(?:${CONJUNCTION}| )?${ORDINAL}){0,4}) ?(?<!\d)(?!(?<=\d )[월일](?!요일))(${WEEKDAY_LIST})`,
+    String.raw`(?<![\d:])(${ORDINAL}(?:(?:${CONJUNCTION}|[ .])?${ORDINAL}){0,4}) ?(${WEEKDAY_LIST})`,
     createNthWeekdayPatterns,
   ),
   createDayLexeme(`(?:격주|월 ?\\d회) ?(${WEEKDAY_LIST})`, ([, text = '']) => [
     { kind: 'weekdays', weekdays: parseWeekdays(text), isUncertain: true },
   ]),
-  createDayLexeme(WEEKDAY_LIST, ([text]) => [{ kind: 'weekdays', weekdays: parseWeekdays(text) }]),
+  // In "매주 월요일, 일요일을 제외한 공휴일" the Sunday starts another item.
+  createDayLexeme(
+    `(?<=매주 ?)${WEEKDAY_RANGE}(?= ?, ?일요일을? ?제외)|${WEEKDAY_LIST}`,
+    ([text]) => [{ kind: 'weekdays', weekdays: parseWeekdays(text) }],
+  ),
   createDayLexeme(
     String.raw`(${LUNAR_NAME}(?:(?:${CONJUNCTION}| ?\(| )?(?:${LUNAR_NAME}|(?<=명절 ?\()설날?)){0,3}(?:(?<=\([^()]{1,12})\))?)((?: ?(?:[,·/(~]|및|[과와])? ?${LUNAR_PART}){0,3}(?:(?<=\([^()]{1,12})\))?)`,
     createLunarPatterns,

@@ -1,6 +1,6 @@
 import type { DayFilter } from '../schedule';
 import { createFilter, EVERY_DAY, isEveryDay, mergeFilters } from './dayFilter';
-import { type Phrase, splitPhrases } from './splitPhrases';
+import { getAdjacentTokens, type Phrase, splitPhrases } from './splitPhrases';
 import { hasToken, isTimeToken, joinWords, type TimeToken, type Token } from './token';
 
 /** A time expression with everything that its line and the headings above it say about it. */
@@ -8,6 +8,8 @@ export interface Statement {
   time: TimeToken;
   /** The tokens around the time, and those of its heading. */
   context: Token[];
+  /** Those of `context` that are certainly about the time. */
+  subject: Token[];
   /** The name of the facility in the heading, and in the statement itself. */
   headingLabel: string;
   label: string;
@@ -53,7 +55,15 @@ function measureHeading(line: Token[]): number {
 function readHeading(tokens: Token[], previous: Heading, lineIndex: number): Heading {
   const label = joinWords(tokens);
   const filter = createFilter(tokens);
-  if (label !== '' || isEveryDay(filter)) return { tokens, label, filter, lineIndex };
+  if (label !== '' || isEveryDay(filter)) {
+    const isSubheading = tokens[0]?.kind === '-';
+    return {
+      tokens,
+      label,
+      filter: isSubheading ? mergeFilters(previous.filter, filter) : filter,
+      lineIndex,
+    };
+  }
   // A heading of days alone subdivides the facility above it, and an unbracketed one the season.
   const outerFilter = tokens[0]?.kind === '[' ? EVERY_DAY : previous.filter;
   return {
@@ -67,15 +77,19 @@ function readHeading(tokens: Token[], previous: Heading, lineIndex: number): Hea
 function readLine(tokens: Token[], heading: Heading, lineIndex: number): Statement[] {
   let previousFilter = EVERY_DAY;
   let previousContext: Token[] = [];
+  let previousLabel = '';
   let isNote = false;
   return splitPhrases(tokens).map((phrase, phraseIndex) => {
     const ownFilter = readPhraseFilter(phrase);
-    const label = joinWords(phrase.prefix);
+    const isBare = phrase.prefix.length === 1 && phrase.prefix[0]?.kind === 'separator';
+    const label = isBare ? previousLabel : joinWords(phrase.prefix);
+    previousLabel = label;
     const lineFilter = inheritsFilter(phrase, ownFilter, previousFilter)
       ? mergeFilters(previousFilter, ownFilter)
       : ownFilter;
     // In "휴게시간 12:00~13:00, 17:00~18:00" the keyword holds for both times.
-    const continuesList = label === '' && phrase.prefix[0]?.kind === 'separator';
+    const continuesList =
+      !hasToken(phrase.prefix, 'word') && phrase.prefix[0]?.kind === 'separator';
     const context = [...(continuesList ? previousContext : []), ...phrase.prefix, ...phrase.suffix];
     if (!phrase.isParenthesized || phraseIndex === 0) previousFilter = lineFilter;
     previousContext = continuesList ? previousContext : context;
@@ -83,6 +97,7 @@ function readLine(tokens: Token[], heading: Heading, lineIndex: number): Stateme
     return {
       time: phrase.time,
       context: [...heading.tokens, ...context],
+      subject: [...heading.tokens, ...getAdjacentTokens(phrase)],
       headingLabel: heading.label,
       label,
       filter:

@@ -10,6 +10,8 @@ export interface Phrase {
 
 const BOUNDARIES: Token['kind'][] = ['separator', '(', ')', '※', '-', 'proviso'];
 
+const SUBJECT_CHANGES: Token['kind'][] = ['(', ')', '※', 'proviso', 'days', 'seasons'];
+
 /** Splits a line into one phrase for each time expression in it. */
 export function splitPhrases(tokens: Token[]): Phrase[] {
   const phrases: Phrase[] = [];
@@ -20,11 +22,23 @@ export function splitPhrases(tokens: Token[]): Phrase[] {
     if (token.kind === ')') depth = Math.max(0, depth - 1);
     if (!isTimeToken(token)) return;
     const suffix = readSuffix(tokens.slice(index + 1));
-    const prefix = tokens.slice(startIndex, index);
+    const prefix = dropClosure(tokens.slice(startIndex, index));
     phrases.push({ prefix, time: token, suffix, isParenthesized: depth > 0 });
     startIndex = index + 1 + suffix.length;
   });
   return phrases;
+}
+
+/** In "월요일 휴무 / 09:00~18:00" the days are not those of the time. */
+function dropClosure(prefix: Token[]): Token[] {
+  const closure = prefix.slice(0, prefix.findLastIndex((token) => token.kind === 'closed') + 1);
+  return hasToken(closure, 'days', 'seasons') ? prefix.slice(closure.length) : prefix;
+}
+
+/** In "09:00~18:00 (월요일 휴무)" the tokens after the parenthesis are about something else. */
+export function getAdjacentTokens({ prefix, suffix }: Phrase): Token[] {
+  const endIndex = suffix.findIndex(({ kind }) => SUBJECT_CHANGES.includes(kind));
+  return [...prefix, ...(endIndex === -1 ? suffix : suffix.slice(0, endIndex))];
 }
 
 /** Returns the leading tokens of `rest` that belong to the time before them, not to the next one. */

@@ -7,12 +7,13 @@ const MAX_CLOCK_MINUTE = 30 * 60;
 const LATEST_NIGHT_CLOSE_MINUTE = 4 * 60;
 /** How far sunrise and sunset on the mainland lie from those at the country's centre. */
 const SUN_MARGIN_MINUTES = 20;
+const LATEST_SUNSET_MINUTE = 20 * 60;
 
 const DURATION = String.raw`(?:(?:\d|한|두) ?시간(?: ?\d\d ?분)?|\d{1,3} ?분)`;
 const TIME_OF_DAY = String.raw`(?:(?:익일|다음 ?날|오전|오후|아침|저녁|새벽|밤|낮|[ap]m(?= ?\d)) ?){0,2}`;
-const CLOCK = String.raw`\d{1,2}(?::\d\d(?::00)?(?!\d)(?:시(?![간설작]))?| ?시(?![간설작])(?: ?\d{1,2} ?분| ?반(?![가-힣]))?)(?: ?[ap]m(?! ?\d))?`;
-const SUN = String.raw`(?:일출|일몰|해 ?질 ?(?:녘|때)|해 ?뜰 ?때)(?![봉대])(?: ?(?:전 ?)?${DURATION})?(?: ?(?:시[간각]?|전))?`;
-const TIME = `(?:${TIME_OF_DAY}${CLOCK}|${SUN}|자정|정오)`;
+const CLOCK = String.raw`\d{1,2}(?::\d\d(?::00)?(?!\d)(?:시(?![간설작]))?| ?시(?![간설작])(?: ?\d{1,2} ?분| ?반(?=$|[^가-힣]|부터|까지|에))?)(?: ?[ap]m(?! ?\d))?`;
+const SUN = String.raw`(?:일출|일몰|해 ?질 ?(?:녘|때)|해 ?뜰 ?때)(?![봉대])(?: ?(?:[전후] ?)?${DURATION})?(?: ?(?:시[간각]?|전))?`;
+const TIME = `(?:${TIME_OF_DAY}${CLOCK}|${SUN}|(?<![가-힣])자정|(?<![가-힣])정오)`;
 
 export function createClockTime(minute: number, marginMinutes = 0): TimePoint {
   return { anchor: 'midnight', minute, marginMinutes };
@@ -55,9 +56,9 @@ function resolveEnd(startMinute: number, endMinute: number, text: string): TimeP
   const isTwentyFourHourClock = /^(?:1[3-9]|2\d)/.test(text);
   const endsAtNight = /.(?:새벽|오전|밤|am$)/.test(text) || endMinute === startMinute;
   if (afternoonMinute <= startMinute || isTwentyFourHourClock || endsAtNight) return nextDayEnd;
-  if (/오후|pm/.test(text)) return createClockTime(afternoonMinute);
+  if (/오후|pm|^12/.test(text) && !/0\d:\d\d$/.test(text)) return createClockTime(afternoonMinute);
   if (endMinute <= LATEST_NIGHT_CLOSE_MINUTE && /0\d:\d\d$/.test(text)) return nextDayEnd;
-  if (text.includes('시')) return createClockTime(afternoonMinute);
+  if (text.includes('시') || /[~ -][5-9]:\d\d$/.test(text)) return createClockTime(afternoonMinute);
   // "09:00~06:00" may end in the afternoon or the next morning.
   return createClockTime(afternoonMinute + HALF_DAY / 2, HALF_DAY / 2);
 }
@@ -66,6 +67,10 @@ function createSpanToken([text, startText = '', endText = '']: RegExpExecArray):
   const start = parseTime(startText);
   const end = parseTime(endText);
   if (Math.max(start.minute, end.minute) > MAX_CLOCK_MINUTE) return { kind: 'word', text };
+  if (start.anchor === 'sunset' && end.minute > HALF_DAY && end.minute < LATEST_SUNSET_MINUTE) {
+    // "일몰~18:00" would be empty for much of the year, so it is a mistake for sunrise.
+    return { kind: 'word', text };
+  }
   if (start.anchor !== 'midnight' || end.anchor !== 'midnight') {
     return { kind: 'span', span: { start, end } };
   }
@@ -99,6 +104,10 @@ export const TIME_LEXEMES: Lexeme[] = [
     kind: 'time',
     time: parseTime('일몰'),
     relation: 'after',
+  })),
+  createLexeme(`(${DURATION}) ?연장`, ([, duration = '']) => ({
+    kind: 'extension',
+    minutes: parseDuration(duration),
   })),
   // An offset from the start of a session is not a last entry.
   createLexeme(`(?:시작|출발|출항|공연|개장|예약) ?(?:시간 ?)?${DURATION} ?전`, () => null),

@@ -8,6 +8,7 @@ export type Keyword =
   | 'entry'
   | 'except'
   | 'lodging'
+  | 'marketDay'
   | 'neverClosed'
   | 'nextDay'
   | 'nextWorkday'
@@ -24,7 +25,8 @@ export type TimeToken =
   | { kind: 'span'; span: TimeSpan }
   | { kind: 'alwaysOpen' }
   | { kind: 'time'; time: TimePoint; relation: 'at' | 'until' | 'after' }
-  | { kind: 'beforeClose'; minutes: number };
+  | { kind: 'beforeClose'; minutes: number }
+  | { kind: 'extension'; minutes: number };
 
 export type Token =
   | TimeToken
@@ -44,7 +46,7 @@ export function createLexeme(source: string, createToken: Lexeme['createToken'])
 }
 
 export function isTimeToken(token: Token): token is TimeToken {
-  return ['span', 'alwaysOpen', 'time', 'beforeClose'].includes(token.kind);
+  return ['span', 'alwaysOpen', 'time', 'beforeClose', 'extension'].includes(token.kind);
 }
 
 export function hasToken(tokens: Token[], ...kinds: Token['kind'][]): boolean {
