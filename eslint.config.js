@@ -25,7 +25,7 @@ module.exports = defineConfig([
   expoConfig,
   // dayjs, axios and fast-check document their default export as the entry point.
   { rules: { 'import/no-named-as-default-member': 'off' } },
-  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,

@@ -18,6 +18,7 @@ const createPhoneProject = (platform) => ({
   ...sharedOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  setupFiles: ['<rootDir>/dev/testing/setUpScreenTests.js'],
   testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', `${NATIVE_SERVICE_TESTS}**/*.test.ts`],
 });
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { useAppSelector } from './hooks/useAppStore';
@@ -30,7 +30,7 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
       <Provider store={store}>
         <ThemeProvider>
           <GestureHandlerRootView style={styles.root}>
-            <SafeAreaProvider>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <StartupGate>{children}</StartupGate>
             </SafeAreaProvider>
           </GestureHandlerRootView>
