@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { findChromium } from '../../e2e/support/findChromium';
 import { darkColors } from '../../src/theme/colors';
 
 const IMAGE_DIRECTORY = path.resolve(__dirname, '../../assets/images');
@@ -55,10 +55,6 @@ function createIconHtml({ sourceName, markRatio, background = 'none' }: IconSpec
     <body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${background}">
       <div style="width: ${markRatio * 100}vw; display: grid">${svg}</div>
     </body>`;
-}
-
-function findChromium(): string {
-  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
 }
 
 async function renderIcons(): Promise<void> {

@@ -18,7 +18,10 @@ beforeEach(() => {
 it("asks for a PNG in the platform's unit of size", async () => {
   await posterCapture.capture(VIEW, SIZE_PX);
   const expectedSize = Platform.select({ ios: { width: 720, height: 900 }, android: SIZE_PX });
-  expect(captureRef).toHaveBeenLastCalledWith(VIEW, { format: 'png', ...expectedSize });
+  expect(captureRef).toHaveBeenLastCalledWith(
+    { current: VIEW },
+    { format: 'png', ...expectedSize },
+  );
 });
 
 it('resolves to a file URI', async () => {

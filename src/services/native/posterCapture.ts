@@ -11,7 +11,8 @@ export const posterCapture: PosterCapture = {
   async capture(view, { width, height }) {
     // view-shot takes the size in points on iOS and in pixels on Android.
     const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-    const location = await captureRef(view, {
+    const viewRef = { current: view };
+    const location = await captureRef(viewRef, {
       format: 'png',
       width: width / pixelsPerUnit,
       height: height / pixelsPerUnit,
