@@ -1,8 +1,8 @@
 import { showNextCard } from './cardSelection';
-import { trackCard } from './cardTracking';
+import { updateCard } from './cardUpdate';
 import { validateFix } from './fixValidation';
 import type { RadarState } from './radarState';
-import { forgetPosition, migrateMatch, trackCar } from './trackCar';
+import { resetPosition, migrateMatch, trackCar } from './carTracking';
 import type { LocationFix, RadarContext, RadarResult } from './types';
 
 /**
@@ -26,7 +26,7 @@ function applyFix(state: RadarState, fix: LocationFix, context: RadarContext): R
     case 'rejected':
       return { state: { ...state, rejectedFixes: verdict.fixes }, events: [] };
     case 'relocated':
-      return acceptFixes(forgetPosition(state), verdict.fixes, context);
+      return acceptFixes(resetPosition(state), verdict.fixes, context);
     case 'accepted':
       return acceptFixes(state, [fix], context);
   }
@@ -41,7 +41,7 @@ function acceptFixes(
   for (const fix of fixes) {
     result = chainResult(result, trackCar(result.state, fix, context.network));
   }
-  return chainResult(result, trackCard(result.state, context));
+  return chainResult(result, updateCard(result.state, context));
 }
 
 function chainResult(earlier: RadarResult, later: RadarResult): RadarResult {

@@ -9,9 +9,18 @@ const BEARING_BASELINE_M = 150;
 /** A dead end shorter than this is a ramp or a remnant, and not the way that the route goes on. */
 const MAX_SPUR_LENGTH_M = 1000;
 
+/** About the longest tunnel whose two bores are drawn apart. */
+const MAX_LINK_LENGTH_M = 5000;
+
 /** Returns the route that a car on `edge` follows, given the one that it followed before. */
-export function getFollowedRouteId(edge: RoadEdge, previousRouteId: RouteId): RouteId {
-  return isEdgeOnRoute(edge, previousRouteId) ? previousRouteId : edge.routeId;
+export function getFollowedRouteId(
+  network: RoadNetwork,
+  edge: RoadEdge,
+  previousRouteId: RouteId,
+): RouteId {
+  const isOnRoute =
+    isEdgeOnRoute(edge, previousRouteId) || isRouteLink(network, edge, previousRouteId);
+  return isOnRoute ? previousRouteId : edge.routeId;
 }
 
 /** Selects the branch that a car arriving at `node` along `edge` most likely takes. */
@@ -35,6 +44,13 @@ export function selectContinuation(
 function preferBranches(branches: RoadEdge[], isPreferred: (branch: RoadEdge) => boolean) {
   const preferredBranches = branches.filter(isPreferred);
   return preferredBranches.length > 0 ? preferredBranches : branches;
+}
+
+/** A shared stretch is recorded on one carriageway only; the other links two nodes of the route. */
+function isRouteLink(network: RoadNetwork, edge: RoadEdge, routeId: RouteId): boolean {
+  const isRouteNode = (node: number) =>
+    network.getEdgesAtNode(node).some((branch) => isEdgeOnRoute(branch, routeId));
+  return edge.lengthM < MAX_LINK_LENGTH_M && isRouteNode(edge.fromNode) && isRouteNode(edge.toNode);
 }
 
 function isSpur(network: RoadNetwork, edge: RoadEdge, node: number): boolean {

@@ -34,7 +34,8 @@ export const listCorridorGridKeys = memoizeByKey((path: Path): readonly GridKey[
   return [...gridKeys];
 });
 
-const createAreaProjector = memoizeByKey((path: Path) =>
+/** Each area is projected once for each lookahead, and not for each fix. */
+const getAreaProjector = memoizeByKey((path: Path) =>
   memoizeByKey((places: readonly Place[]): readonly CorridorPlace[] => {
     const corridorPlaces: CorridorPlace[] = [];
     for (const place of places) {
@@ -52,7 +53,7 @@ export function listCorridorPlaces(
   fromM: number,
   toM: number,
 ): CorridorPlace[] {
-  const projectArea = createAreaProjector(path);
+  const projectArea = getAreaProjector(path);
   return listCorridorGridKeys(path)
     .flatMap((gridKey) =>
       projectArea(getAreaPlaces(gridKey)).filter(

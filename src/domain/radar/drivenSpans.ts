@@ -3,10 +3,10 @@ import type { Coordinate } from '../geo/types';
 import { findRoadPath } from '../roads/shortestPath';
 import type { EdgeSpan, RoadEdge, RoadNetwork, RoadPosition } from '../roads/types';
 import { type DirectedPosition, locateOnLookahead } from './lookahead';
-import type { Step } from './motion';
 import type { RoadMatch, TimedCoordinate } from './radarState';
 import { ON_ROAD_RADIUS_M } from './roadCandidates';
 import { getTravelDistanceM } from './speed';
+import type { Step } from './step';
 
 const MAX_PLAUSIBLE_SPEED_KMH = 150;
 const POSITION_ERROR_M = 150;

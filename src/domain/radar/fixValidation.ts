@@ -8,7 +8,7 @@ const MAX_ACCURACY_M = 100;
 const MAX_CLOCK_LEAD_MS = MINUTE_MS;
 const AGREEING_FIX_COUNT = 3;
 
-export type FixVerdict =
+type FixVerdict =
   | { kind: 'accepted' }
   | { kind: 'dropped' }
   /** The fix is too far from the position; `fixes` are the rejected ones that agree so far. */

@@ -32,7 +32,7 @@ export function planLookahead(
     if (remainingM <= 0) break;
 
     const node = isForward ? edge.toNode : edge.fromNode;
-    routeId = getFollowedRouteId(edge, routeId);
+    routeId = getFollowedRouteId(network, edge, routeId);
     const nextEdge = selectContinuation(network, edge, node, routeId);
     if (!nextEdge || legs.some((leg) => leg.edgeIndex === nextEdge.index)) break;
     edge = nextEdge;

@@ -46,6 +46,8 @@ export const radarStateSchema = z.object({
   anchor: timedCoordinateSchema.extend({ isRecorded: z.boolean() }).nullable(),
   /** The speed behind the ETA, which holds through a traffic light. */
   cruiseSpeedKmh: z.number(),
+  /** The phone reported a speed when the car last moved, so a reported zero means a stop. */
+  isSpeedReported: z.boolean(),
   lastDrivingAt: z.number(),
   /** Consecutive fixes that were too far from `position` and that agree with each other. */
   rejectedFixes: z.array(
@@ -71,6 +73,8 @@ export const radarStateSchema = z.object({
 
 export type RadarState = z.infer<typeof radarStateSchema>;
 
+export type RadarPosition = NonNullable<RadarState['position']>;
+
 export type Lookahead = z.infer<typeof lookaheadSchema>;
 
 export type LookaheadLeg = Lookahead['legs'][number];
@@ -84,6 +88,7 @@ export function createRadarState(tripRouteId: RouteId, startedAt: EpochMs): Rada
     position: null,
     anchor: null,
     cruiseSpeedKmh: 0,
+    isSpeedReported: false,
     lastDrivingAt: startedAt,
     rejectedFixes: [],
     followedRouteId: tripRouteId,

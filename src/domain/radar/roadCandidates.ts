@@ -18,12 +18,12 @@ export interface RoadCandidate extends DirectedPosition {
   distanceM: number;
 }
 
-/** Finds the road that best fits a position and, when it is known, a heading. */
+/** Finds the road that best fits a position and, when they are known, a heading and a route. */
 export function findBestRoad(
   network: RoadNetwork,
   coordinate: Coordinate,
   headingDeg: number | null,
-  followedRouteId: RouteId,
+  followedRouteId: RouteId | null,
 ): RoadCandidate | null {
   let bestCandidate: RoadCandidate | null = null;
   let bestCostM = Infinity;
@@ -34,7 +34,9 @@ export function findBestRoad(
     const costM =
       distanceM +
       headingErrorDeg * HEADING_PENALTY_M_PER_DEG +
-      (isEdgeOnRoute(edge, followedRouteId) ? 0 : OTHER_ROUTE_PENALTY_M);
+      (followedRouteId === null || isEdgeOnRoute(edge, followedRouteId)
+        ? 0
+        : OTHER_ROUTE_PENALTY_M);
     if (headingErrorDeg <= MAX_HEADING_ERROR_DEG && costM < bestCostM) {
       bestCandidate = { edge, offsetM, distanceM, isForward: angleDeg <= 90 };
       bestCostM = costM;

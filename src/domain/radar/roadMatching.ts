@@ -1,9 +1,9 @@
 import { getDistanceM } from '../geo/distance';
 import type { EdgeSpan, RoadNetwork, RouteId } from '../roads/types';
-import { getLookaheadPath, locateOnLookahead, planLookahead, sliceLookahead } from './lookahead';
 import { MAX_ETA_MIN } from './corridor';
 import { findDrivenSpans, getMaxAdvanceM } from './drivenSpans';
-import type { Step } from './motion';
+import { getLookaheadPath, locateOnLookahead, planLookahead, sliceLookahead } from './lookahead';
+import type { Step } from './step';
 import { type PathProjection, projectOntoRange } from './pathGeometry';
 import type { RoadMatch, TimedCoordinate } from './radarState';
 import {
@@ -27,13 +27,16 @@ const MIN_SWITCH_MARGIN_M = 15;
 const ADVANCE_PENALTY_RATIO = 0.15;
 const MAX_ADVANCE_PENALTY_M = 25;
 
-export interface MatchingContext {
+/** The advance along the road over the displacement: the cosine of a 45° heading error. */
+const MIN_ADVANCE_RATIO = Math.SQRT1_2;
+
+interface MatchingContext {
   network: RoadNetwork;
   followedRouteId: RouteId;
   cruiseSpeedKmh: number;
 }
 
-export interface MatchResult {
+interface MatchResult {
   match: RoadMatch | null;
   /** The road driven since the previous match. */
   drivenSpans: EdgeSpan[];
@@ -65,7 +68,7 @@ export function advanceMatch(
     return followLookahead(match, projection, step.to, network);
   }
   if (match.status === 'on') return { match: { ...match, status: 'unconfirmed' }, drivenSpans: [] };
-  return fits && road
+  return fits && isHeadingAlong(match, projection, step.to)
     ? followLookahead(match, projection, step.to, network)
     : switchRoad(match, road, step, context);
 }
@@ -122,6 +125,11 @@ function projectAhead(
     }
   }
   return bestProjection;
+}
+
+/** Compares distances and not bearings, so that it holds through a bend. */
+function isHeadingAlong(match: RoadMatch, projection: PathProjection, fix: TimedCoordinate) {
+  return projection.offsetM - match.offsetM >= MIN_ADVANCE_RATIO * getDistanceM(match.fix, fix);
 }
 
 function followLookahead(

@@ -26,7 +26,7 @@ const MAX_RETREAT_M = 700;
 type CardTracking = Pick<RadarState, 'cardRoadPoint' | 'closestApproachM'> & { card: Card };
 
 /** Brings the card's distance, ETA and reason up to date, or lets it go once it is passed. */
-export function trackCard(state: RadarState, context: RadarContext): RadarResult {
+export function updateCard(state: RadarState, context: RadarContext): RadarResult {
   const { card, position, match } = state;
   if (!card || !position || match?.status === 'unconfirmed') return { state, events: [] };
 
