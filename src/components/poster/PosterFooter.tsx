@@ -18,6 +18,9 @@ interface PosterFooterProps {
 }
 
 const MAX_SHIELD_COUNT = 4;
+const MAX_SHIELD_WIDTH = 60;
+/** What the widest figures leave of the row. */
+const SHIELDS_WIDTH = 168;
 
 /** "3:05". */
 function formatHours(durationMin: number): string {
@@ -43,10 +46,14 @@ function Shields({ routeIds }: { routeIds: readonly RouteId[] }) {
     routeIds.length > MAX_SHIELD_COUNT ? MAX_SHIELD_COUNT - 1 : undefined,
   );
   const hiddenCount = routeIds.length - shownRouteIds.length;
+  const shieldWidth = Math.min(
+    MAX_SHIELD_WIDTH,
+    SHIELDS_WIDTH / Math.min(routeIds.length, MAX_SHIELD_COUNT),
+  );
   return (
     <PosterRow gap={5}>
       {shownRouteIds.map((routeId) => (
-        <PosterShield key={routeId} routeId={routeId} width={routeIds.length > 3 ? 46 : 60} />
+        <PosterShield key={routeId} routeId={routeId} width={shieldWidth} />
       ))}
       {hiddenCount > 0 && (
         <PosterText fontSize={19} color="textSubtle">{`+${hiddenCount}`}</PosterText>
@@ -83,7 +90,7 @@ export function PosterFooter({
         <ScaleBar metresPerPixel={metresPerPixel} />
       </PosterBox>
       <PosterBox box={FIGURES_BOX} style={styles.row}>
-        <PosterRow gap={32}>
+        <PosterRow gap={28}>
           <Figure value={formatKm(distanceKm)} caption={strings.distance} />
           {durationMin >= 60 ? (
             <Figure value={formatHours(durationMin)} caption={strings.hours} />

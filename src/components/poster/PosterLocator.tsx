@@ -25,10 +25,10 @@ export function PosterLocator({ box, bounds }: PosterLocatorProps) {
     <PosterBox box={box}>
       <PosterSvg size={LOCATOR_SIZE}>
         <Rect
-          x={0.5}
-          y={0.5}
-          width={LOCATOR_SIZE.width - 1}
-          height={LOCATOR_SIZE.height - 1}
+          x={1}
+          y={1}
+          width={LOCATOR_SIZE.width - 2}
+          height={LOCATOR_SIZE.height - 2}
           rx={12}
           fill={posterColors.sea}
           stroke={posterColors.outline}

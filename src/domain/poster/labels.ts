@@ -1,5 +1,5 @@
 import type { Point, Size } from '../geo/viewport';
-import { type Box, getBoxAround } from './box';
+import { type Box, getBoxAround, getDistanceToBox } from './box';
 import type { Occupancy } from './occupancy';
 import { samplePolyline } from './path';
 import { layOutLabelText, type TextLayout } from './text';
@@ -23,6 +23,7 @@ type Candidate = Pick<PosterLabel, 'box' | 'align' | 'leader'>;
 const DIRECTIONS_DEG = [0, 180, 45, 135, 315, 225, 90, 270, 22, 158, 338, 202, 68, 112, 292, 248];
 const ADJACENT_DISTANCE = 17;
 const LABEL_DISTANCES = [ADJACENT_DISTANCE, 38, 58, 82, 110];
+const MARKER_CLEARANCE = 23;
 const LEADER_END_GAP = 4;
 const LEADER_SAMPLE_SPACING = 5;
 
@@ -65,6 +66,12 @@ function getLeaderBoxes({ leader }: Candidate): Box[] {
     .map((point) => getBoxAround(point, { width: 0, height: 0 }));
 }
 
+/** A label that is nearer to another marker than to its own would be read as that marker's name. */
+function isBesideOtherMarker(box: Box, stop: Point, occupancy: Occupancy): boolean {
+  const ownDistance = Math.min(getDistanceToBox(stop, box), MARKER_CLEARANCE);
+  return occupancy.getMarkerDistance(box) < ownDistance;
+}
+
 /** Returns the first position that is clear of everything, the path included. */
 function findPosition(stop: Point, size: Size, occupancy: Occupancy): Candidate | null {
   for (const distance of LABEL_DISTANCES) {
@@ -73,6 +80,7 @@ function findPosition(stop: Point, size: Size, occupancy: Occupancy): Candidate 
       if (
         occupancy.isFree(candidate.box) &&
         !occupancy.touchesPath(candidate.box) &&
+        !isBesideOtherMarker(candidate.box, stop, occupancy) &&
         getLeaderBoxes(candidate).every((box) => occupancy.isFree(box))
       ) {
         return candidate;

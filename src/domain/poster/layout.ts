@@ -2,10 +2,10 @@ import { getBoundsCenter, getLinesBounds, mergeBounds } from '../geo/bounds';
 import { getBoundsAround, getDistanceM } from '../geo/distance';
 import { KOREA_BOUNDS } from '../geo/land';
 import { type Bounds, type Coordinate, type Line, toPosition } from '../geo/types';
-import { fitViewport, type Point, type Viewport } from '../geo/viewport';
+import { fitViewport, type Point, simplifyLine, type Viewport } from '../geo/viewport';
 import { splitTrackAtGaps } from '../trips/track';
 import type { TrackPoint } from '../trips/trackPoint';
-import { type Box, expandBox, getBoxAround } from './box';
+import { type Box, expandBox } from './box';
 import { CANVAS_SIZE, LOCATOR_SIZE, MAP_BOX, PATH_PADDING, TITLE_BOX } from './canvas';
 import { placeLabels, type PosterLabel, type PosterStop } from './labels';
 import { createOccupancy, type Occupancy } from './occupancy';
@@ -39,7 +39,7 @@ const MIN_VIEW_RADIUS_M = 800;
 const MAX_CLOSE_VIEW_METRES_PER_PIXEL = 30;
 const MAX_LOCATOR_METRES_PER_PIXEL = 300;
 const PATH_SAMPLE_SPACING = 4;
-const END_POINT_SIZE = { width: 17, height: 17 };
+const END_POINT_RADIUS = 8;
 
 /** Many stops are drawn smaller, so that the path still leads. */
 function getStopStyle(stopCount: number) {
@@ -66,7 +66,7 @@ function getEndPoints(lines: readonly Line[], viewport: Viewport): Point[] {
     (position) => position && viewport.project(position),
   );
   if (!start || !end) return [];
-  const isLoop = Math.hypot(end.x - start.x, end.y - start.y) < END_POINT_SIZE.width;
+  const isLoop = Math.hypot(end.x - start.x, end.y - start.y) < 2 * END_POINT_RADIUS;
   return isLoop ? [start] : [start, end];
 }
 
@@ -109,15 +109,13 @@ export function layOutPoster(
   const endPoints = getEndPoints(lines, viewport);
   const { radius: stopRadius, fontSize } = getStopStyle(stops.length);
 
-  const occupancy = createOccupancy(
-    [...lines, ...gapLines].flatMap((line) =>
-      samplePolyline(line.map(viewport.project), PATH_SAMPLE_SPACING),
-    ),
+  const pathPoints = [...lines, ...gapLines].flatMap((line) =>
+    samplePolyline(simplifyLine(line, viewport).map(viewport.project), PATH_SAMPLE_SPACING),
   );
-  for (const point of endPoints) occupancy.reserve(getBoxAround(point, END_POINT_SIZE));
-  for (const { point } of stops) {
-    occupancy.reserve(getBoxAround(point, { width: 2 * stopRadius, height: 2 * stopRadius }));
-  }
+  const occupancy = createOccupancy(pathPoints, [
+    ...endPoints.map((point) => ({ point, radius: END_POINT_RADIUS })),
+    ...stops.map(({ point }) => ({ point, radius: stopRadius })),
+  ]);
   const labels = placeLabels(stops, fontSize, occupancy);
   const shields = placeShields(runs.flat(), viewport, occupancy);
   const locatorBox =

@@ -1,1 +1,21 @@
-export const collection = {};
+export const collection = {
+  title: 'Collection',
+  routesDriven: 'routes driven',
+  inTotal: 'in total',
+  mapLabel: 'Map of the national roads, with the stretches you have driven lit',
+  emptyHint: 'Drive 1 km of any national road to collect it. What you drive lights up here.',
+  completeHint: 'You have driven all 51 national roads.',
+  notYet: 'Not yet',
+  tileStatus: (date: string, share: string) => `first driven ${date}, ${share} covered`,
+  firstDriven: (date: string) => `First driven ${date}`,
+  loadFailed: "Couldn't load the stretches you have driven.",
+  routeMapLabel: (routeId: string) =>
+    `Map of Route ${routeId}, with the stretches you have driven lit`,
+  covered: 'covered',
+  kmDriven: 'km driven',
+  kmLong: 'km long',
+  notCollectedHint: 'Drive 1 km of this road to collect it.',
+  repeatHint: 'Driving a stretch again adds kilometres, not coverage.',
+  sharedHint: 'Dotted stretches are shared, and count toward another route.',
+  driveRoute: 'Drive this road',
+};

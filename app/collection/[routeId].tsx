@@ -1,0 +1,1 @@
+export { RouteProgressScreen as default } from '../../src/screens/collection/RouteProgressScreen';
