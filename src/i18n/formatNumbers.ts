@@ -16,3 +16,10 @@ export function formatDistance(distanceM: number): string {
 export function formatClockTime(at: EpochMs): string {
   return toKoreanTime(at).add(30, 'second').format('HH:mm');
 }
+
+/** "09:30". Midnight at the end of the day is "24:00", and later minutes are the next day's. */
+export function formatMinuteOfDay(minute: number): string {
+  const hour = Math.floor(minute / 60);
+  const parts = [minute > 24 * 60 ? hour - 24 : hour, minute % 60];
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+}

@@ -13,6 +13,7 @@ export * from './Pill';
 export * from './ProgressBar';
 export * from './RouteShield';
 export * from './Screen';
+export * from './SegmentedControl';
 export * from './Statistic';
 export * from './SwitchRow';
 export * from './toast';

@@ -54,3 +54,11 @@ export function getPlaceName(name: string, language: Language): string {
     .replace(/([A-Za-z\d])(?=[가-힣])|([가-힣])(?=[A-Za-z\d([])/g, '$1$2 ')
     .replace(HANGUL_WORD, translateWord);
 }
+
+/** In English, "동해시" is "Donghae". */
+export function getDistrictName(district: string, language: Language): string {
+  return getPlaceName(
+    language === 'ko' ? district : district.replace(/(..)[시군]$/, '$1'),
+    language,
+  );
+}

@@ -1,1 +1,10 @@
-export const saved = {};
+export const saved = {
+  title: 'Saved places',
+  emptyTitle: 'Nothing saved yet',
+  emptyBody: 'Tap Save on a card to keep a place for another day.',
+  privacyNote: 'Stays on your phone',
+  swipeHint: 'Swipe left to remove a place.',
+  remove: 'Remove',
+  removed: (name: string) => `Removed ${name}`,
+  undo: 'Undo',
+};

@@ -7,7 +7,7 @@ export const place: Strings['place'] = {
       case 'marketDay':
         return '오늘 장날이에요';
       case 'sunset':
-        return `도착 ${reason.minutesToSunset}분 뒤 해가 져요`;
+        return `일몰까지 ${reason.minutesToSunset}분`;
       case 'festivalEnding':
         return reason.endsToday
           ? '오늘 끝나요'

@@ -1,3 +1,14 @@
+import { josa } from 'es-hangul';
+
 import type { Strings } from '../en';
 
-export const saved: Strings['saved'] = {};
+export const saved: Strings['saved'] = {
+  title: '저장한 곳',
+  emptyTitle: '아직 저장한 곳이 없어요',
+  emptyBody: '카드에서 저장을 누르면 다음에 갈 곳으로 남겨 둘 수 있어요.',
+  privacyNote: '내 휴대폰에만 남아요',
+  swipeHint: '왼쪽으로 밀면 지울 수 있어요.',
+  remove: '지우기',
+  removed: (name) => `${josa(name, '을/를')} 지웠어요`,
+  undo: '되돌리기',
+};

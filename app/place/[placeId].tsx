@@ -1,0 +1,1 @@
+export { PlaceDetailScreen as default } from '../../src/screens/placeDetail/PlaceDetailScreen';

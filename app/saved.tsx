@@ -1,0 +1,1 @@
+export { SavedPlacesScreen as default } from '../src/screens/savedPlaces/SavedPlacesScreen';

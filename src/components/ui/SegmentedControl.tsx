@@ -1,0 +1,71 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useColors } from '../../hooks/useTheme';
+import { getTint, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Panel } from './Panel';
+import { Touchable } from './Touchable';
+
+/** From this font scale, three labels no longer fit side by side at 320 dp. */
+const STACKED_FONT_SCALE = 1.5;
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Equal segments, of which one is selected. */
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const { primaryForeground } = useColors();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const selectedStyle = {
+    backgroundColor: getTint(primaryForeground),
+    borderColor: primaryForeground,
+  };
+  return (
+    <Panel role="radiogroup" aria-label={label} style={[styles.track, !isStacked && styles.row]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, !isStacked && styles.equalWidth, isSelected && selectedStyle]}
+          >
+            <AppText
+              variant="label"
+              align="center"
+              color={isSelected ? 'primaryForeground' : 'foregroundSubtle'}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { padding: 3 },
+  row: { flexDirection: 'row' },
+  segment: {
+    justifyContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radii.md,
+  },
+  equalWidth: { flex: 1 },
+});
