@@ -9,7 +9,7 @@ import silence from '../../../assets/audio/silence.wav';
 
 const RELEASE_REPEAT_INTERVAL_MS = 10_000;
 
-export interface AudioFocus {
+interface AudioFocus {
   /**
    * Ducks other audio. Rejects when the system refuses, as iOS does during a call.
    * `onInterrupted` is called when a call or another app takes the focus.

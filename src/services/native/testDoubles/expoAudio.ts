@@ -70,6 +70,7 @@ class PlayerDouble {
   release = jest.fn();
 }
 
+/** @public Loaded by `jest.mock` factories. */
 export const expoAudio = {
   createAudioPlayer() {
     const player = new PlayerDouble();

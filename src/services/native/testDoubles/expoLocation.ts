@@ -15,6 +15,7 @@ export const locationSystem = {
   },
 };
 
+/** @public Loaded by `jest.mock` factories. */
 export const expoLocation = {
   Accuracy,
   ActivityType,

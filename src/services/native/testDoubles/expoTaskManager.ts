@@ -2,6 +2,7 @@ import type { TaskManagerError, TaskManagerTaskExecutor } from 'expo-task-manage
 
 const executorsByName = new Map<string, TaskManagerTaskExecutor<unknown>>();
 
+/** @public Loaded by `jest.mock` factories. */
 export const expoTaskManager = {
   defineTask(taskName: string, executor: TaskManagerTaskExecutor<unknown>) {
     executorsByName.set(taskName, executor);
