@@ -1,3 +1,4 @@
+import { getLinesBounds } from '../../src/domain/geo/bounds';
 import type { Line } from '../../src/domain/geo/types';
 import { measureLineLengthM } from '../../src/domain/roads/lineMeasure';
 import { createRoadNetwork } from '../../src/domain/roads/roadNetwork';
@@ -19,9 +20,12 @@ export function toEdgeFeature(
   { routeId, fromNode, toNode, coordinates }: DraftEdge,
   sharedRouteIds: readonly RouteId[] = [],
 ): RoadEdgeFeature {
+  const bounds = getLinesBounds([coordinates]);
+  if (!bounds) throw new RangeError(`coordinates of an edge of route ${routeId} must not be empty`);
   const lengthM = measureLineLengthM(coordinates);
   return {
     type: 'Feature',
+    bbox: [bounds.west, bounds.south, bounds.east, bounds.north],
     properties: { routeId, sharedRouteIds, fromNode, toNode, lengthM },
     geometry: { type: 'LineString', coordinates },
   };

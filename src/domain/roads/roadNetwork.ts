@@ -12,6 +12,7 @@ interface RoadNetworkJson {
 }
 
 interface RoadEdgeJson extends Pick<RoadEdgeFeature, 'properties'> {
+  bbox: readonly number[];
   geometry: { coordinates: readonly (readonly number[])[] };
 }
 
@@ -19,7 +20,10 @@ interface RoadEdgeJson extends Pick<RoadEdgeFeature, 'properties'> {
 export function createRoadNetwork(data: RoadNetworkJson): RoadNetwork {
   const edges = data.features.map(toRoadEdge);
   const edgesByNode = groupEdgesByNode(edges);
-  const segmentIndex = createSegmentIndex(edges);
+  const segmentIndex = createSegmentIndex(
+    edges,
+    data.features.map((feature) => feature.bbox),
+  );
   const vertexOffsetsByEdge = new Map<RoadEdge, readonly number[]>();
 
   function getVertexOffsetsM(edge: RoadEdge) {

@@ -1,11 +1,11 @@
 import Flatbush from 'flatbush';
 
+import { doBoundsIntersect, getLinesBounds } from '../geo/bounds';
 import type { Bounds } from '../geo/types';
 import { getItem } from './getItem';
 import type { RoadEdge } from './types';
 
-/** A box for each run builds over ten times faster than one for each segment, and searches as fast. */
-const SEGMENTS_PER_RUN = 32;
+const SEGMENTS_PER_RUN = 16;
 
 /** Consecutive segments of an edge, from vertex `firstIndex` to vertex `lastIndex`. */
 export interface SegmentRun {
@@ -14,51 +14,54 @@ export interface SegmentRun {
   lastIndex: number;
 }
 
-export interface SegmentIndex {
+interface BoundedRun extends SegmentRun {
+  bounds: Bounds;
+}
+
+interface SegmentIndex {
   /** Returns the runs whose bounding box intersects `bounds`. */
   findRuns(bounds: Bounds): SegmentRun[];
 }
 
-export function createSegmentIndex(edges: readonly RoadEdge[]): SegmentIndex {
-  const runs = edges.flatMap(splitIntoRuns);
+/**
+ * Indexes each edge by its GeoJSON `bbox`, and splits an edge into runs when a search first
+ * reaches it, so that app start visits no vertex.
+ */
+export function createSegmentIndex(
+  edges: readonly RoadEdge[],
+  edgeBoxes: readonly (readonly number[])[],
+): SegmentIndex {
   // Flatbush rejects an item count of zero.
-  if (runs.length === 0) return { findRuns: () => [] };
+  if (edges.length === 0) return { findRuns: () => [] };
 
-  const tree = new Flatbush(runs.length);
-  for (const run of runs) addRunBox(tree, run);
+  const tree = new Flatbush(edges.length);
+  for (const box of edgeBoxes) {
+    tree.add(getItem(box, 0), getItem(box, 1), getItem(box, 2), getItem(box, 3));
+  }
   tree.finish();
 
-  return {
-    findRuns: ({ west, south, east, north }) =>
-      tree.search(west, south, east, north).map((runIndex) => getItem(runs, runIndex)),
-  };
+  const runsByEdge = new Array<BoundedRun[] | undefined>(edges.length);
+
+  function findRuns(bounds: Bounds) {
+    const foundRuns: SegmentRun[] = [];
+    for (const edgeIndex of tree.search(bounds.west, bounds.south, bounds.east, bounds.north)) {
+      for (const run of (runsByEdge[edgeIndex] ??= splitIntoRuns(getItem(edges, edgeIndex)))) {
+        if (doBoundsIntersect(run.bounds, bounds)) foundRuns.push(run);
+      }
+    }
+    return foundRuns;
+  }
+
+  return { findRuns };
 }
 
-function splitIntoRuns(edge: RoadEdge): SegmentRun[] {
+function splitIntoRuns(edge: RoadEdge): BoundedRun[] {
   const segmentCount = edge.coordinates.length - 1;
-  const runs: SegmentRun[] = [];
+  const runs: BoundedRun[] = [];
   for (let firstIndex = 0; firstIndex < segmentCount; firstIndex += SEGMENTS_PER_RUN) {
     const lastIndex = Math.min(firstIndex + SEGMENTS_PER_RUN, segmentCount);
-    runs.push({ edge, firstIndex, lastIndex });
+    const bounds = getLinesBounds([edge.coordinates.slice(firstIndex, lastIndex + 1)]);
+    if (bounds) runs.push({ edge, firstIndex, lastIndex, bounds });
   }
   return runs;
-}
-
-/** Visits every vertex at app start on an engine with no JIT, so the loop makes no calls. */
-function addRunBox(tree: Flatbush, { edge: { coordinates }, firstIndex, lastIndex }: SegmentRun) {
-  let west = Infinity;
-  let south = Infinity;
-  let east = -Infinity;
-  let north = -Infinity;
-  for (let index = firstIndex; index <= lastIndex; index++) {
-    const vertex = coordinates[index];
-    if (!vertex) break;
-    const lng = vertex[0];
-    const lat = vertex[1];
-    if (lng < west) west = lng;
-    if (lng > east) east = lng;
-    if (lat < south) south = lat;
-    if (lat > north) north = lat;
-  }
-  tree.add(west, south, east, north);
 }

@@ -56,6 +56,7 @@ export interface EdgeSpan {
 
 export interface RoadEdgeFeature {
   type: 'Feature';
+  bbox: readonly [west: number, south: number, east: number, north: number];
   properties: Omit<RoadEdge, 'index' | 'coordinates'>;
   geometry: { type: 'LineString'; coordinates: Line };
 }
