@@ -15,12 +15,13 @@ const CRUISE_SMOOTHING_M = 300;
 const MAX_SAMPLE_DURATION_MS = 20 * SECOND_MS;
 /** The longest wait at a traffic light. */
 const CRUISE_HOLD_MS = 3 * MINUTE_MS;
+const SPEED_TRUST_MS = 30 * SECOND_MS;
 const PARKED_AFTER_MS = MINUTE_MS;
 const IDLE_AFTER_MS = 6 * HOUR_MS;
 
 type Motion = Pick<
   RadarState,
-  'anchor' | 'cruiseSpeedKmh' | 'isSpeedReported' | 'lastDrivingAt'
+  'anchor' | 'cruiseSpeedKmh' | 'speedReportedAt' | 'lastDrivingAt'
 > & {
   position: RadarPosition;
 };
@@ -56,9 +57,10 @@ export function advanceMotion(
   const elapsedMs = at - position.at;
   const step = detectStep(anchor, position, fix);
   const reportedKmh = getReportedSpeedKmh(fix);
-  const hasStopped = state.isSpeedReported && fix.speedMps === 0;
   const sampleKmh =
-    reportedKmh ?? step?.speedKmh ?? (hasStopped ? 0 : inferSpeedKmh(position, anchor.at, fix));
+    reportedKmh ??
+    step?.speedKmh ??
+    (isReportedStop(state, fix) ? 0 : inferSpeedKmh(position, anchor.at, fix));
   const isDriving = sampleKmh >= MIN_DRIVING_SPEED_KMH;
   // Walking to the car gives no heading, and so no lookahead and no card.
   const hasNewHeading = step !== null && (isDriving || position.headingDeg !== null);
@@ -73,7 +75,7 @@ export function advanceMotion(
     },
     anchor: step ? { lat, lng, at, isRecorded: true } : anchor,
     cruiseSpeedKmh: getCruiseSpeedKmh(state, sampleKmh, at, elapsedMs),
-    isSpeedReported: reportedKmh !== null || (state.isSpeedReported && !step),
+    speedReportedAt: reportedKmh === null ? state.speedReportedAt : at,
     lastDrivingAt: isDriving ? at : state.lastDrivingAt,
   };
   return { motion, step };
@@ -85,9 +87,14 @@ function startMotion({ lastDrivingAt }: RadarState, fix: LocationFix): Motion {
     position: { lat, lng, at, speedKmh: getReportedSpeedKmh(fix) ?? 0, headingDeg: null },
     anchor: { lat, lng, at, isRecorded: false },
     cruiseSpeedKmh: 0,
-    isSpeedReported: false,
+    speedReportedAt: null,
     lastDrivingAt,
   };
+}
+
+/** A speed of zero is believed from a phone that was reporting real speeds just before. */
+function isReportedStop({ speedReportedAt }: RadarState, { speedMps, at }: LocationFix): boolean {
+  return speedMps === 0 && speedReportedAt !== null && at - speedReportedAt <= SPEED_TRUST_MS;
 }
 
 /** Between steps the car keeps its speed, until that speed would have made two more of them. */

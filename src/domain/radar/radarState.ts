@@ -46,8 +46,8 @@ export const radarStateSchema = z.object({
   anchor: timedCoordinateSchema.extend({ isRecorded: z.boolean() }).nullable(),
   /** The speed behind the ETA, which holds through a traffic light. */
   cruiseSpeedKmh: z.number(),
-  /** The phone reported a speed when the car last moved, so a reported zero means a stop. */
-  isSpeedReported: z.boolean(),
+  /** When the phone last reported a speed above zero. */
+  speedReportedAt: z.number().nullable(),
   lastDrivingAt: z.number(),
   /** Consecutive fixes that were too far from `position` and that agree with each other. */
   rejectedFixes: z.array(
@@ -88,7 +88,7 @@ export function createRadarState(tripRouteId: RouteId, startedAt: EpochMs): Rada
     position: null,
     anchor: null,
     cruiseSpeedKmh: 0,
-    isSpeedReported: false,
+    speedReportedAt: null,
     lastDrivingAt: startedAt,
     rejectedFixes: [],
     followedRouteId: tripRouteId,
