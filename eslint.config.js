@@ -25,6 +25,8 @@ module.exports = defineConfig([
   expoConfig,
   // dayjs, axios and fast-check document their default export as the entry point.
   { rules: { 'import/no-named-as-default-member': 'off' } },
+  // The road network is build output, and a fresh clone has none.
+  { rules: { 'import/no-unresolved': ['error', { ignore: ['/generated/'] }] } },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ['**/*.{ts,tsx}'],

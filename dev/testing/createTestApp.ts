@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { getDistanceM } from '../../src/domain/geo/distance';
 import type { Coordinate } from '../../src/domain/geo/types';
 import type { LocationFix } from '../../src/domain/radar/types';
@@ -38,7 +40,7 @@ export async function openTestApp<Services extends FakeStoreServices>(services: 
       const lng = from.lng + ((to.lng - from.lng) * step) / stepCount;
       await store.dispatch(processLocationBatch([createFix({ lat, lng })]));
       // Lets the fakes answer the area requests, which a fix does not wait for.
-      await new Promise(process.nextTick);
+      await setImmediate();
     }
   }
 

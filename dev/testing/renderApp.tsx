@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
 import { AppProviders } from '../../src/AppProviders';
@@ -20,6 +20,11 @@ interface RenderAppOptions extends TestAppOptions {
 /** Lets pending promises and due timers run, and React render their results. */
 export async function flushUpdates(elapsedMs = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushUpdates();
 }
 
 /** Renders the real routes and store on fakes and TEST_NETWORK. It switches on fake timers. */

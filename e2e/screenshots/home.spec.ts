@@ -5,6 +5,7 @@ test('home', async ({ page, preview, captureState }) => {
   await captureState('home-locating');
 
   await preview.run((dev) => dev.updateWorld({ hasGpsSignal: true }));
+  await preview.run((dev) => dev.simulator.moveTo({ lat: 37.51, lng: 129.115 }));
   await expect(page.getByText(/Market day today/)).toBeVisible();
   await captureState('home-roads');
 

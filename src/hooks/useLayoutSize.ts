@@ -1,10 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../domain/geo/viewport';
 
 /** Measures the view that receives `onLayout`. Until its first layout, `size` is the window's. */
 export function useLayoutSize() {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TARGET_SIZE, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
@@ -11,11 +11,12 @@ interface BannerProps {
   message: string;
   color?: ColorName;
   action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ icon, message, color = 'market', action }: BannerProps) {
+export function Banner({ icon, message, color = 'market', action, style }: BannerProps) {
   return (
-    <Panel aria-live="polite" style={styles.banner}>
+    <Panel aria-live="polite" style={[styles.banner, style]}>
       <View style={styles.content}>
         <Icon name={icon} size={18} color={color} />
         <AppText variant="label" color={color} style={styles.message}>

@@ -1,7 +1,8 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useColors } from '../../hooks/useTheme';
-import { spacing, type ColorName } from '../../theme';
+import { MOTION_DURATION_MS, radii, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -14,9 +15,16 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control; the Switch inside only shows its value. */
+const THUMB_TRAVEL = 20;
+
+/** The whole row is one switch, so that its target is wide enough to hit in a car. */
 export function SwitchRow({ icon, iconColor, label, value, onChange }: SwitchRowProps) {
   const colors = useColors();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
+    ],
+  }));
   return (
     <Touchable
       role="switch"
@@ -29,13 +37,8 @@ export function SwitchRow({ icon, iconColor, label, value, onChange }: SwitchRow
       <AppText variant="bodyStrong" style={styles.label}>
         {label}
       </AppText>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          thumbColor={colors.onPrimary}
-          trackColor={{ true: colors.primary, false: colors.mapRoad }}
-          ios_backgroundColor={colors.mapRoad}
-        />
+      <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.mapRoad }]}>
+        <Animated.View style={[styles.thumb, { backgroundColor: colors.onPrimary }, thumbStyle]} />
       </View>
     </Touchable>
   );
@@ -44,5 +47,6 @@ export function SwitchRow({ icon, iconColor, label, value, onChange }: SwitchRow
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56 },
   label: { flex: 1, paddingVertical: spacing.sm },
-  indicator: { pointerEvents: 'none' },
+  track: { width: 30 + THUMB_TRAVEL, padding: 3, borderRadius: radii.full },
+  thumb: { width: 24, height: 24, borderRadius: radii.full },
 });

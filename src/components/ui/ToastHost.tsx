@@ -18,6 +18,7 @@ function renderToast({ type, text1, props, isVisible, hide }: ToastParams) {
         icon={type === 'error' ? 'alert-circle' : 'checkmark-circle'}
         color={type === 'error' ? 'destructive' : 'positive'}
         message={text1}
+        style={styles.banner}
         action={
           action && {
             label: action.label,
@@ -40,5 +41,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  banner: { minHeight: 60 },
   toast: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: spacing.md },
 });

@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotFound } from '../../components/NotFound';
-import { BackButton, useBottomPadding } from '../../components/ui';
+import { BackButton } from '../../components/ui';
 import { findRoute, type Route } from '../../domain/roads/routeCatalogue';
+import { getRouteLines } from '../../domain/roads/routeGeometry';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePosition } from '../../hooks/usePosition';
+import { useServices } from '../../hooks/useServices';
 import { useColors } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme';
 import { RouteMap } from './RouteMap';
@@ -16,7 +18,6 @@ import { TripForm } from './TripForm';
 function Direction({ route }: { route: Route }) {
   const colors = useColors();
   const { top, left, right } = useSafeAreaInsets();
-  const paddingBottom = useBottomPadding();
   const position = usePosition();
   const { size, onLayout } = useLayoutSize();
   const isLandscape = size.width > size.height;
@@ -38,10 +39,7 @@ function Direction({ route }: { route: Route }) {
           { backgroundColor: colors.background, borderColor: colors.outline },
         ]}
       >
-        <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom }]}>
-          <RouteSummary route={route} position={position} />
-          <TripForm route={route} />
-        </ScrollView>
+        <TripForm route={route} header={<RouteSummary route={route} position={position} />} />
       </View>
       <View style={[styles.backButton, { top: top + spacing.sm, left: left + spacing.md }]}>
         <BackButton />
@@ -53,7 +51,9 @@ function Direction({ route }: { route: Route }) {
 export function DirectionScreen() {
   const { routeId } = useLocalSearchParams<{ routeId: string }>();
   const route = findRoute(routeId);
-  return route ? <Direction route={route} /> : <NotFound />;
+  // The catalogue also knows route 12, which an edition of the road data may lack.
+  const isDrawn = getRouteLines(useServices().roadNetwork, routeId).length > 0;
+  return route && isDrawn ? <Direction route={route} /> : <NotFound />;
 }
 
 const styles = StyleSheet.create({
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   landscapeScreen: { flexDirection: 'row' },
   map: { flex: 1 },
   bottomPanel: {
-    maxHeight: '72%',
+    maxHeight: '74%',
     marginHorizontal: -1,
     borderWidth: 1,
     borderBottomWidth: 0,
@@ -69,6 +69,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.xl,
   },
   sidePanel: { width: '55%', borderLeftWidth: 1 },
-  content: { gap: 12, padding: spacing.md, paddingTop: 20 },
   backButton: { position: 'absolute' },
 });

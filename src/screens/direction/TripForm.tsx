@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Banner, Button, SwitchRow } from '../../components/ui';
+import { Banner, Button, SwitchRow, useBottomPadding } from '../../components/ui';
 import { getDistanceM } from '../../domain/geo/distance';
 import type { Route } from '../../domain/roads/routeCatalogue';
 import { getRouteEndpoints } from '../../domain/roads/routeGeometry';
@@ -14,6 +15,7 @@ import { selectPosition } from '../../store/location/locationSlice';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { selectTrip } from '../../store/trip/tripSlice';
 import { endTrip, startTrip } from '../../store/trip/tripThunks';
+import { spacing } from '../../theme';
 import { DirectionOptions } from './DirectionOptions';
 
 /** Nearer than this to the route's far end, there is little road left to drive toward it. */
@@ -25,7 +27,9 @@ function useDefaultDirection({ routeId }: Route): Direction {
   return position && getDistanceM(position, end) < NEAR_END_DISTANCE_M ? 'reverse' : 'forward';
 }
 
-export function TripForm({ route }: { route: Route }) {
+/** `header` scrolls with the options, and Start stays pinned below them. */
+export function TripForm({ route, header }: { route: Route; header: ReactNode }) {
+  const paddingBottom = useBottomPadding();
   const router = useRouter();
   const dispatch = useAppDispatch();
   const { device } = useServices();
@@ -46,28 +50,36 @@ export function TripForm({ route }: { route: Route }) {
 
   return (
     <>
-      <DirectionOptions route={route} value={direction} onChange={setDirection} />
-      <SwitchRow
-        icon="volume-high-outline"
-        label={strings.voice}
-        value={voiceOn}
-        onChange={setVoiceOn}
-      />
-      {otherTrip && (
-        <>
+      <ScrollView bounces={false} contentContainerStyle={styles.options}>
+        {header}
+        {otherTrip && (
           <Banner
             icon="car-outline"
             message={strings.otherTrip(common.routeName(otherTrip.routeId))}
           />
-          <Button label={strings.resume} onPress={() => router.dismissTo('/drive')} />
-        </>
-      )}
-      <Button
-        variant={otherTrip ? 'secondary' : 'primary'}
-        label={otherTrip ? strings.endAndStart : strings.start}
-        isLoading={start.isRunning}
-        onPress={() => start.run()}
-      />
+        )}
+        <DirectionOptions route={route} value={direction} onChange={setDirection} />
+        <SwitchRow
+          icon="volume-high-outline"
+          label={strings.voice}
+          value={voiceOn}
+          onChange={setVoiceOn}
+        />
+      </ScrollView>
+      <View style={[styles.actions, { paddingBottom }]}>
+        {otherTrip && <Button label={strings.resume} onPress={() => router.dismissTo('/drive')} />}
+        <Button
+          variant={otherTrip ? 'secondary' : 'primary'}
+          label={otherTrip ? strings.endAndStart : strings.start}
+          isLoading={start.isRunning}
+          onPress={() => start.run()}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+});

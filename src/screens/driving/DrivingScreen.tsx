@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LocationBlocked } from '../../components/LocationBlocked';
 import { useBottomPadding } from '../../components/ui';
+import type { Size } from '../../domain/geo/viewport';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useColors } from '../../hooks/useTheme';
@@ -21,7 +22,7 @@ import { useDrivingFeedback } from './useDrivingFeedback';
 
 const LANDSCAPE_RAIL_WIDTH = 196;
 
-function Radar({ isLandscape }: { isLandscape: boolean }) {
+function Radar({ screenSize }: { screenSize: Size }) {
   const isBlocked = useAppSelector((state) => selectLocationAccess(state) !== 'available');
   const card = useAppSelector(selectCard);
   if (isBlocked) return <LocationBlocked />;
@@ -30,7 +31,7 @@ function Radar({ isLandscape }: { isLandscape: boolean }) {
       <DrivingBanners />
       <View style={styles.fill}>
         {card ? (
-          <PlaceCard key={card.place.placeId} card={card} isLandscape={isLandscape} />
+          <PlaceCard key={card.place.placeId} card={card} screenSize={screenSize} />
         ) : (
           <RoadAhead />
         )}
@@ -62,7 +63,7 @@ function Driving() {
         {isLandscape && <TripControls />}
       </View>
       <View style={styles.radar}>
-        <Radar isLandscape={isLandscape} />
+        <Radar screenSize={size} />
       </View>
       {!isLandscape && <TripControls />}
     </View>

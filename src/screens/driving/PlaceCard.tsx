@@ -6,6 +6,7 @@ import { CategoryPill } from '../../components/CategoryPill';
 import { PlaceName } from '../../components/PlaceName';
 import { PlacePhoto } from '../../components/PlacePhoto';
 import { AppText, ProgressBar, Touchable, usePanelStyle } from '../../components/ui';
+import type { Size } from '../../domain/geo/viewport';
 import { getPlaceName } from '../../domain/places/placeName';
 import type { Card } from '../../domain/radar/card';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
@@ -15,10 +16,13 @@ import { CardActions } from './CardActions';
 
 const BESIDE_ROAD_DISTANCE_M = 100;
 
+/** On a shorter screen the type drops one size, to leave room for the photo. */
+const COMPACT_SCREEN_HEIGHT = 640;
+
 /** A name of more characters drops one type size, to stay within two lines. */
 const LONG_NAME_LENGTH = { ko: 16, en: 30 };
 
-function CardSummary({ card }: { card: Card }) {
+function CardSummary({ card, isCompact }: { card: Card; isCompact: boolean }) {
   const strings = useStrings();
   const language = useLanguage();
   const { place, category, reason, etaMin, side, lateralOffsetM } = card;
@@ -31,7 +35,7 @@ function CardSummary({ card }: { card: Card }) {
     <>
       <View style={styles.etaRow}>
         <View accessible aria-label={strings.driving.eta(etaMin)} style={styles.eta}>
-          <AppText isFigure variant="hero">
+          <AppText isFigure variant={isCompact ? 'display' : 'hero'}>
             {etaMin < 1 ? '<1' : etaMin}
           </AppText>
           <AppText variant="subtitle" color="foregroundSubtle">
@@ -40,9 +44,17 @@ function CardSummary({ card }: { card: Card }) {
         </View>
         <CategoryPill category={category} />
       </View>
-      <PlaceName name={place.name} variant={isNameLong ? 'title' : 'headline'} numberOfLines={2} />
+      <PlaceName
+        name={place.name}
+        variant={isNameLong || isCompact ? 'title' : 'headline'}
+        numberOfLines={2}
+      />
       {reason && (
-        <AppText variant="title" color={CATEGORY_COLOR_NAMES[category]} maxFontSizeMultiplier={1.2}>
+        <AppText
+          variant={isCompact ? 'subtitle' : 'title'}
+          color={CATEGORY_COLOR_NAMES[category]}
+          maxFontSizeMultiplier={1.2}
+        >
           {strings.place.reason(reason)}
         </AppText>
       )}
@@ -54,7 +66,9 @@ function CardSummary({ card }: { card: Card }) {
 }
 
 /** The photo takes whatever room the text and the actions leave, and the actions never scroll away. */
-export function PlaceCard({ card, isLandscape }: { card: Card; isLandscape: boolean }) {
+export function PlaceCard({ card, screenSize }: { card: Card; screenSize: Size }) {
+  const isLandscape = screenSize.width > screenSize.height;
+  const isCompact = !isLandscape && screenSize.height < COMPACT_SCREEN_HEIGHT;
   const router = useRouter();
   const { driving } = useStrings();
   const panelStyle = usePanelStyle();
@@ -77,7 +91,7 @@ export function PlaceCard({ card, isLandscape }: { card: Card; isLandscape: bool
             onPress={openDetail}
             style={styles.summary}
           >
-            <CardSummary card={card} />
+            <CardSummary card={card} isCompact={isCompact} />
           </Touchable>
         </ScrollView>
         <ProgressBar
