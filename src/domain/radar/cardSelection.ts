@@ -1,6 +1,6 @@
 import { getReason, isEligible, isTimeLimited } from '../places/eligibility';
 import { getCategory, type Reason } from '../places/place';
-import { MINUTE_MS } from '../time/koreanTime';
+import { type EpochMs, MINUTE_MS } from '../time/koreanTime';
 import { clearCard } from './cardActions';
 import { type CorridorPlace, listCorridorPlaces, MAX_ETA_MIN, MIN_ETA_MIN } from './corridor';
 import { getLookaheadPath } from './lookahead';
@@ -20,8 +20,11 @@ interface Candidate extends CorridorPlace {
 
 /** Shows the best place in the ETA window, when the rules allow a new card. */
 export function showNextCard(state: RadarState, context: RadarContext): RadarResult {
-  const { match } = state;
-  const candidate = match && canShowCard(state, context) && selectCandidate(state, match, context);
+  const { match, position } = state;
+  if (!match || !position || !canShowCard(state, position.at, context.now)) {
+    return { state, events: [] };
+  }
+  const candidate = selectCandidate(state, match, position.at, context);
   if (!candidate) return { state, events: [] };
 
   const { place, reason, side } = candidate;
@@ -48,10 +51,9 @@ export function showNextCard(state: RadarState, context: RadarContext): RadarRes
   };
 }
 
-function canShowCard(state: RadarState, { now }: RadarContext): boolean {
-  const { position, match, card } = state;
-  if (!position || now - position.at >= MAX_FIX_AGE_MS || isParked(state, position.at))
-    return false;
+function canShowCard(state: RadarState, fixAt: EpochMs, now: EpochMs): boolean {
+  const { match, card } = state;
+  if (now - fixAt >= MAX_FIX_AGE_MS || isParked(state, fixAt)) return false;
   if (match?.status === 'unconfirmed') return false;
   return !card || (!card.reason && !card.isGoing && now - card.shownAt >= MIN_CARD_DURATION_MS);
 }
@@ -60,6 +62,7 @@ function canShowCard(state: RadarState, { now }: RadarContext): boolean {
 function selectCandidate(
   { card, dismissedAt, cruiseSpeedKmh }: RadarState,
   match: RoadMatch,
+  fixAt: EpochMs,
   context: RadarContext,
 ): Candidate | null {
   const metresPerMinute = getMetresPerEtaMinute(cruiseSpeedKmh);
@@ -77,7 +80,7 @@ function selectCandidate(
     const { place, offsetM } = corridorPlace;
     if (!isOrdinaryNeeded && !isTimeLimited(place)) continue;
     if (context.isAnnounced(place.placeId)) continue;
-    const arrivalAt = context.now + ((offsetM - match.offsetM) / metresPerMinute) * MINUTE_MS;
+    const arrivalAt = fixAt + ((offsetM - match.offsetM) / metresPerMinute) * MINUTE_MS;
     const sunset = context.getSunset(place, arrivalAt);
     if (!isEligible(place, arrivalAt, sunset, context.enabledCategories)) continue;
 

@@ -12,7 +12,7 @@ import type { RadarState, RoadMatch } from './radarState';
 import { getMetresPerEtaMinute } from './speed';
 import type { RadarContext, RadarResult } from './types';
 
-/** The card's road point is on the lookahead when it is this near, in any edition of the data. */
+/** The card's road point is on the lookahead when it is this near. */
 const ROAD_POINT_TOLERANCE_M = 5;
 
 /** A car this near to the card's road point has reached it. */

@@ -11,7 +11,7 @@ const STOP_RADIUS_M = 200;
 
 const DISPLAY_SMOOTHING_MS = 3 * SECOND_MS;
 /** The cruise speed is smoothed over distance, so that braking for a light weighs little. */
-const CRUISE_SMOOTHING_M = 300;
+const CRUISE_SMOOTHING_M = 400;
 const MAX_SAMPLE_DURATION_MS = 20 * SECOND_MS;
 /** The longest wait at a traffic light. */
 const CRUISE_HOLD_MS = 3 * MINUTE_MS;
