@@ -14,6 +14,10 @@ export function ControlPanel() {
     <Panel testID="simulator-panel" style={styles.panel}>
       <ScrollView contentContainerStyle={styles.content}>
         <Header />
+        <AppText variant="footnote" color="foregroundSubtle" style={styles.hint}>
+          Pick a road in the app and press Start: the car sets off by itself. The places are samples
+          around Donghae, on routes 7, 38 and 42.
+        </AppText>
         <DriveControls />
         <PhoneControls />
         <Output />
@@ -59,7 +63,7 @@ function Output() {
     <Section title="Output">
       <Row label="Voice">
         <AppText variant="footnote" style={styles.outputText}>
-          {lastSpokenText ?? 'Pick a road and press Start. The car sets off by itself.'}
+          {lastSpokenText ?? 'Nothing yet'}
         </AppText>
       </Row>
       {lastOpenedUrl && (
@@ -84,9 +88,10 @@ function Output() {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexShrink: 1, borderRadius: radii.xl },
+  panel: { flex: 1, borderRadius: radii.xl },
   content: { padding: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.sm },
+  hint: { paddingBottom: spacing.md },
   headerText: { flex: 1 },
   outputText: { flex: 1, paddingVertical: spacing.sm },
   photo: { width: 160, height: 200 },

@@ -78,7 +78,7 @@ export function createDeviceServices(
     posterCapture: {
       async capture(view, sizePx) {
         await fakes.posterCapture.capture(view, sizePx);
-        return captureRef(view, { ...sizePx, format: 'png', result: 'data-uri' });
+        return captureRef({ current: view }, { ...sizePx, format: 'png', result: 'data-uri' });
       },
     },
   } satisfies Partial<Services>;

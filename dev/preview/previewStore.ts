@@ -36,7 +36,9 @@ const storedStateSchema = z.object({
   promptAnswer: z.enum(['granted', 'denied']),
 });
 
-export interface PreviewState extends z.infer<typeof storedStateSchema> {
+type StoredState = z.infer<typeof storedStateSchema>;
+
+export interface PreviewState extends StoredState {
   isForeground: boolean;
   notification: CardNotification | null;
   lastSpokenText: string | null;

@@ -1,25 +1,31 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { z } from 'zod';
 
 import type { KeyValueStore } from '../../src/services/interfaces/storage';
 import { createFakeFileStore } from '../fakes/files';
 
 const STORAGE_KEY = 'preview:files';
-/** A poster is a data URI, and shares the browser's 5 MB of storage with the app's records. */
-const MAX_STORED_LENGTH = 1_900_000;
+const STORED_IMAGE_WIDTH_PX = 720;
 
 const entriesSchema = z.array(z.tuple([z.string(), z.string()]));
 
-/** The fake file store, kept across reloads. Over the size limit, the largest files are not kept. */
+/** A full-size poster would take a quarter of the 5 MB that a browser gives to AsyncStorage. */
+async function compressDataUri(dataUri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(dataUri).resize({ width: STORED_IMAGE_WIDTH_PX });
+  const image = await context.renderAsync();
+  const { base64 } = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: 0.8,
+    base64: true,
+  });
+  if (!base64) throw new Error('saveAsync returned no base64 data');
+  return `data:image/jpeg;base64,${base64}`;
+}
+
+/** The fake file store, kept across reloads. */
 export function createStoredFiles(storage: KeyValueStore) {
   const files = createFakeFileStore();
-
-  function save(): Promise<void> {
-    let totalLength = 0;
-    const entries = [...files.sourceUris]
-      .sort(([, firstUri], [, secondUri]) => firstUri.length - secondUri.length)
-      .filter(([, uri]) => (totalLength += uri.length) <= MAX_STORED_LENGTH);
-    return storage.setItem(STORAGE_KEY, JSON.stringify(entries));
-  }
+  const saveEntries = () => storage.setItem(STORAGE_KEY, JSON.stringify([...files.sourceUris]));
 
   return {
     fake: files,
@@ -29,9 +35,12 @@ export function createStoredFiles(storage: KeyValueStore) {
     },
     service: {
       ...files,
-      importFile: (sourceUri: string, fileName: string) =>
-        files.importFile(sourceUri, fileName).then(save),
-      removeFile: (fileName: string) => files.removeFile(fileName).then(save),
+      async importFile(sourceUri: string, fileName: string) {
+        const uri = sourceUri.startsWith('data:') ? await compressDataUri(sourceUri) : sourceUri;
+        await files.importFile(uri, fileName);
+        await saveEntries();
+      },
+      removeFile: (fileName: string) => files.removeFile(fileName).then(saveEntries),
     },
   };
 }

@@ -50,8 +50,12 @@ export class PreviewPage {
 
   /** Loads the page at `path`, as a relaunch or a deep link does. Stored data is kept. */
   async load(path: string): Promise<void> {
-    await this.page.goto(path);
-    await this.page.waitForFunction(() => globalThis.gilmokDev !== undefined);
+    // Without this, an error at startup would surface only as the test's timeout.
+    const crash = new Promise((_resolve, reject) => this.page.once('pageerror', reject));
+    const startup = this.page
+      .goto(path)
+      .then(() => this.page.waitForFunction(() => globalThis.gilmokDev !== undefined));
+    await Promise.race([startup, crash]);
   }
 
   /** Runs `callback` in the page. It cannot close over variables: pass them in `argument`. */
