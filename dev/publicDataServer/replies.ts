@@ -1,4 +1,4 @@
-import { XMLBuilder } from 'fast-xml-parser';
+import XMLBuilder from 'fast-xml-builder';
 
 import { CONTRACTS_BY_PATH, PARENT_FILTERS, type Query } from './contracts';
 import type { Dataset } from './dataset';

@@ -15,7 +15,7 @@ export const TEST_SERVICE_KEY = 'test+Secret/Key==';
 export const TEST_NOW = Date.parse('2026-05-13T14:00:00+09:00');
 
 /** On the test road, in a cell that only Gangwon's bounds cover. */
-export const TEST_POSITION = { lat: 37.55, lng: 129.05 };
+const TEST_POSITION = { lat: 37.55, lng: 129.05 };
 export const TEST_GRID_KEY = getGridKey(TEST_POSITION);
 
 /** One road that runs due north through `TEST_POSITION`. */
