@@ -1,0 +1,1 @@
+export { LicenseListScreen as default } from '../../src/screens/about/LicenseListScreen';

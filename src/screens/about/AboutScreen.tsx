@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Banner } from '../../components/ui';
+import { useServices } from '../../hooks/useServices';
+import { useStrings } from '../../hooks/useStrings';
+import { spacing } from '../../theme';
+import { ScrollScreen } from '../settings/ScrollScreen';
+import { AppMark } from './AppMark';
+import { PageIntro } from './PageIntro';
+
+export function AboutScreen() {
+  const strings = useStrings().about;
+  const { device } = useServices();
+  return (
+    <ScrollScreen title={strings.title}>
+      <View style={styles.identity}>
+        <AppMark size={128} />
+        <AppText variant="headline" style={styles.name}>
+          {strings.appName}
+        </AppText>
+        <AppText isFigure selectable variant="caption" color="foregroundSubtle">
+          {strings.version(device.appVersion)}
+        </AppText>
+      </View>
+      <PageIntro headline={strings.headline} body={strings.story} />
+      <Banner icon="car-outline" color="primaryForeground" message={strings.safety} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', paddingVertical: spacing.lg },
+  name: { marginTop: spacing.md },
+});

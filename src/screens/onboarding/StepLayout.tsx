@@ -1,0 +1,65 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Headline, useBottomPadding } from '../../components/ui';
+import { MAX_CONTENT_WIDTH, spacing } from '../../theme';
+
+/** Below this window height the type steps down, so that the text is read without scrolling. */
+const COMPACT_HEIGHT = 700;
+
+interface StepLayoutProps extends PropsWithChildren {
+  illustration: ReactNode;
+  title: string;
+  body: string;
+  /** Pinned above the home bar. */
+  footer: ReactNode;
+}
+
+/** The illustration takes the room that the text leaves: above it, or beside it in landscape. */
+export function StepLayout({ illustration, title, body, footer, children }: StepLayoutProps) {
+  const { width, height } = useWindowDimensions();
+  const { top, left, right } = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const isLandscape = width > height;
+  const isCompact = height < COMPACT_HEIGHT;
+  const picture = (
+    <View aria-hidden style={styles.picture}>
+      {illustration}
+    </View>
+  );
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: top + spacing.sm, paddingLeft: left, paddingRight: right, paddingBottom },
+      ]}
+    >
+      {isLandscape && picture}
+      <View style={styles.column}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
+          {!isLandscape && picture}
+          <View style={[styles.text, isCompact && styles.compactText]}>
+            <Headline variant={isCompact ? 'title' : 'display'} text={title} />
+            <AppText variant={isCompact ? 'caption' : 'body'} color="foregroundSubtle">
+              {body}
+            </AppText>
+            {children}
+          </View>
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  column: { flex: 1.25, maxWidth: MAX_CONTENT_WIDTH },
+  scrollContent: { flexGrow: 1, justifyContent: 'center' },
+  picture: { flex: 1, minHeight: 120 },
+  text: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  compactText: { gap: spacing.sm, paddingVertical: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+});

@@ -1,0 +1,19 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Screen, useBottomPadding } from '../../components/ui';
+import { spacing } from '../../theme';
+
+/** A titled screen whose sections scroll. */
+export function ScrollScreen({ title, children }: PropsWithChildren<{ title: string }>) {
+  const paddingBottom = useBottomPadding() + spacing.md;
+  return (
+    <Screen title={title}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg, padding: spacing.md } });

@@ -1,0 +1,15 @@
+import type { Settings } from '../../domain/settings';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useStrings } from '../../hooks/useStrings';
+import { updateSettings } from '../../store/settings/settingsThunks';
+
+/** Returns a function that stores `changes`, and shows a toast when the write fails. */
+export function useSettingsUpdate(): (changes: Partial<Settings>) => void {
+  const dispatch = useAppDispatch();
+  const update = useAsyncAction(
+    (changes: Partial<Settings>) => dispatch(updateSettings(changes)),
+    useStrings().common.writeFailed,
+  );
+  return update.run;
+}
