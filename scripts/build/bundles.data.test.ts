@@ -6,6 +6,7 @@ import { loadOfficialNetwork } from '../../dev/testing/referenceData';
 import { buildRoadNetwork } from '../roads/buildRoadNetwork';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../dist');
+const SAMPLE_EDITION_ID = buildRoadNetwork(createSampleSegments()).editionId;
 
 /** Reads what `npm run build` exported for `platform`. */
 function readExport(platform) {
@@ -30,7 +31,7 @@ describe.each(['ios', 'android'])('the %s production bundle', (platform) => {
 
   // Hermes source maps leave JSON modules out, so the test of the sources below cannot see this one.
   it('does not hold the sample road network', () => {
-    expect(bundle.includes(buildRoadNetwork(createSampleSegments()).editionId)).toBe(false);
+    expect(bundle.includes(SAMPLE_EDITION_ID)).toBe(false);
   });
 
   it('holds the real services and Mapbox', () => {
