@@ -1,3 +1,4 @@
+import { doBoundsIntersect } from '../geo/bounds';
 import type { Bounds } from '../geo/types';
 
 /** By `lDongRegnCd`: the part of each province within about 3 km of a national road. */
@@ -22,12 +23,6 @@ const PROVINCE_BOUNDS: Record<string, Bounds> = {
 /** Returns the code of each province that can have a roadside place within `bounds`. */
 export function findProvinceCodes(bounds: Bounds): string[] {
   return Object.entries(PROVINCE_BOUNDS)
-    .filter(
-      ([, province]) =>
-        province.west < bounds.east &&
-        bounds.west < province.east &&
-        province.south < bounds.north &&
-        bounds.south < province.north,
-    )
+    .filter(([, provinceBounds]) => doBoundsIntersect(provinceBounds, bounds))
     .map(([provinceCode]) => provinceCode);
 }

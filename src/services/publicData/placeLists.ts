@@ -18,6 +18,7 @@ import {
   standardFestivalRowSchema,
   standardMarketRowSchema,
 } from './replyRows';
+import { waitForOptional } from './waitForOptional';
 
 /** The shopping type is mostly chain shops, so only its market class is requested. */
 const PROVINCE_FILTERS: (RequestParams & { contentTypeId: string })[] = [
@@ -38,8 +39,14 @@ interface LoadedLists extends AreaLists {
 }
 
 /** A list that only adds to an area falls back to its stored copy, or to no rows. */
-function loadOptionalList<Row>(list: PagedList<Row>, freshAfter: EpochMs): Promise<Row[]> {
-  return list.load(freshAfter).catch(() => list.readStored());
+async function loadOptionalList<Row>(
+  list: PagedList<Row>,
+  freshAfter: EpochMs,
+  provincesLoad: Promise<unknown>,
+): Promise<Row[]> {
+  const listLoad = list.load(freshAfter).catch(() => null);
+  await provincesLoad;
+  return (await waitForOptional(listLoad)) ?? list.readStored();
 }
 
 export function createPlaceLists(context: SourceContext) {
@@ -94,13 +101,14 @@ export function createPlaceLists(context: SourceContext) {
       const midnight = getKoreanMidnight(getToday());
       const tourismFreshAfter = Math.max(freshAfter, midnight);
       const standardFreshAfter = Math.max(freshAfter, midnight - STANDARD_DATA_MAX_AGE_MS);
+      const provincesLoad = Promise.allSettled(
+        findProvinceCodes(bounds).map((code) => loadProvince(code, tourismFreshAfter)),
+      );
       const [provinces, festivals, standardMarkets, standardFestivals] = await Promise.all([
-        Promise.allSettled(
-          findProvinceCodes(bounds).map((code) => loadProvince(code, tourismFreshAfter)),
-        ),
-        loadOptionalList(festivalList, tourismFreshAfter),
-        loadOptionalList(standardMarketList, standardFreshAfter),
-        loadOptionalList(standardFestivalList, standardFreshAfter),
+        provincesLoad,
+        loadOptionalList(festivalList, tourismFreshAfter, provincesLoad),
+        loadOptionalList(standardMarketList, standardFreshAfter, provincesLoad),
+        loadOptionalList(standardFestivalList, standardFreshAfter, provincesLoad),
       ]);
       return {
         listings: provinces.flatMap((result) =>

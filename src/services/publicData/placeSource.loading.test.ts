@@ -135,6 +135,17 @@ describe('lists', () => {
     expect(await fetchArea()).toHaveLength(1);
   });
 
+  it.each(['areaBasedList1', 'tn_pubr_public_trdit_mrkt_api'])(
+    'does not wait for the timeout of %s',
+    async (operation) => {
+      const server = serveRows({ listRows: createListRows(1) });
+      failRequests(server, operation, new Promise(() => undefined));
+      const { placeSource } = createTestClient(server, { timeoutMs: DAY_MS });
+
+      expect(await placeSource.fetchArea(TEST_GRID_KEY)).toHaveLength(1);
+    },
+  );
+
   it("falls back to yesterday's festivals", async () => {
     const { server, clock, fetchArea } = setUp({ festivalRows: [createFestivalRow(1)] });
     await fetchArea();

@@ -15,6 +15,7 @@ import { createPlaceLists } from './placeLists';
 import { createRelatedIdLoader } from './relatedIds';
 import { createSingleFlight } from './singleFlight';
 import { toPlace } from './toPlace';
+import { waitForOptional } from './waitForOptional';
 
 /** Keeps no reply in memory: all state is in `context.cache`, which can be cleared at any time. */
 export function createPlaceSource(context: SourceContext, roadNetwork: RoadNetwork): PlaceSource {
@@ -41,21 +42,20 @@ export function createPlaceSource(context: SourceContext, roadNetwork: RoadNetwo
   async function loadArea(gridKey: GridKey, freshAfter: EpochMs): Promise<Place[]> {
     // Joining the queue at once serves the cells in call order, whichever list arrives first.
     const turn = openingInfoQueue.acquire();
-    const listings = loadListings(gridKey, freshAfter);
-    const [{ areaListings, provinceListings }, infoByContentId, relatedIdsByContentId] =
-      await Promise.all([
-        listings,
-        listings
-          .then(({ areaListings }) => loadOpeningInfo(context, areaListings, turn))
-          .finally(() => void turn.then((release) => release())),
-        listings.then(({ areaListings, provinceListings }) =>
-          loadRelatedIds(areaListings, provinceListings),
-        ),
-      ]);
+    const listingsLoad = loadListings(gridKey, freshAfter);
+    const openingInfoLoad = listingsLoad
+      .then(({ areaListings }) => loadOpeningInfo(context, areaListings, turn))
+      .finally(() => void turn.then((release) => release()));
+    const relatedIdsLoad = listingsLoad
+      .then(({ areaListings, provinceListings }) => loadRelatedIds(areaListings, provinceListings))
+      .catch(() => null);
 
+    const infoByContentId = await openingInfoLoad;
+    const relatedIdsByContentId = await waitForOptional(relatedIdsLoad);
+    const { areaListings, provinceListings } = await listingsLoad;
     const listingsByContentId = new Map(provinceListings.map((row) => [row.contentId, row]));
     const findRelatedListings = ({ contentId }: Listing) =>
-      (relatedIdsByContentId.get(contentId) ?? []).flatMap(
+      (relatedIdsByContentId?.get(contentId) ?? []).flatMap(
         (relatedId) => listingsByContentId.get(relatedId) ?? [],
       );
     const now = context.clock.getNow();

@@ -60,7 +60,7 @@ it(
   ALL_ROUTES_TIMEOUT_MS,
 );
 
-// Route 1 crosses the most provinces, so it is the likeliest to overflow the cache.
+// Route 1 crosses seven provinces, whose lists must not evict the stored hours.
 it.each(['1', '7'])(
   'repeats only the modified hours request on route %s next day',
   async (routeId) => {
