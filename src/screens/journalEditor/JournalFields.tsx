@@ -38,7 +38,7 @@ export function JournalFields({ draft, onTitleBlur }: JournalFieldsProps) {
         placeholder={editor.notesPlaceholder}
         onChangeText={draft.setNotes}
       />
-      <CoverField uri={draft.coverUri} onChange={draft.setCoverUri} />
+      <CoverField draft={draft} />
     </>
   );
 }

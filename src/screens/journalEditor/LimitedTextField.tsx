@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: radii.md,
     borderWidth: 1,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     fontFamily,
     fontSize,

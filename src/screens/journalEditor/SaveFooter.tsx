@@ -11,7 +11,7 @@ interface SaveFooterProps {
 
 export function SaveFooter({ draft, isSaving, isDisabled, onSave }: SaveFooterProps) {
   const { common, journal } = useStrings();
-  const { isValid, isFirstSave } = draft;
+  const { isValid, isFirstSave, coverPicker } = draft;
   return (
     <>
       {(isFirstSave || !isValid) && (
@@ -27,7 +27,7 @@ export function SaveFooter({ draft, isSaving, isDisabled, onSave }: SaveFooterPr
       <Button
         label={common.save}
         isLoading={isSaving}
-        isDisabled={isDisabled || !isValid}
+        isDisabled={isDisabled || !isValid || coverPicker.isPicking}
         onPress={onSave}
       />
     </>

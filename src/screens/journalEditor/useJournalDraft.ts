@@ -6,6 +6,7 @@ import type { TripRecord } from '../../domain/trips/tripRecord';
 import { useServices } from '../../hooks/useServices';
 import { useStrings } from '../../hooks/useStrings';
 import type { JournalDraft } from '../../store/records/recordThunks';
+import { useCoverPicker } from './useCoverPicker';
 
 /** The editor's fields, which start from the record as it was when the editor opened. */
 export function useJournalDraft(record: TripRecord) {
@@ -20,6 +21,7 @@ export function useJournalDraft(record: TripRecord) {
   const [title, setTitle] = useState(initial.title);
   const [notes, setNotes] = useState(initial.notes);
   const [coverUri, setCoverUri] = useState(initial.coverUri);
+  const coverPicker = useCoverPicker(setCoverUri);
 
   const isCoverChanged = coverUri !== initial.coverUri;
   const normalized: JournalDraft = {
@@ -33,7 +35,8 @@ export function useJournalDraft(record: TripRecord) {
     notes,
     setNotes,
     coverUri,
-    setCoverUri,
+    coverPicker,
+    removeCover: () => setCoverUri(null),
     defaultTitle,
     normalized,
     isFirstSave: initial.isFirstSave,
