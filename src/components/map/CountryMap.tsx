@@ -16,6 +16,7 @@ interface CountryMapProps {
   /** The stretches that light up. */
   lines: readonly Line[];
   lineColor: string;
+  lineWidth?: number;
   landColor: string;
   roadColor: string;
   bounds?: Bounds;
@@ -28,6 +29,7 @@ export const CountryMap = memo(function CountryMap({
   network,
   lines,
   lineColor,
+  lineWidth = 2,
   landColor,
   roadColor,
   bounds = KOREA_BOUNDS,
@@ -40,7 +42,7 @@ export const CountryMap = memo(function CountryMap({
         <Svg width={viewport.width} height={viewport.height}>
           <LandLayer viewport={viewport} color={landColor} />
           <RoadLayer viewport={viewport} network={network} color={roadColor} strokeWidth={0.6} />
-          <GlowLine viewport={viewport} lines={lines} color={lineColor} strokeWidth={2} />
+          <GlowLine viewport={viewport} lines={lines} color={lineColor} strokeWidth={lineWidth} />
         </Svg>
       )}
     </View>

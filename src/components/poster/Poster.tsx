@@ -39,7 +39,7 @@ export const Poster = memo(function Poster({ record, track, title, width }: Post
     [track, visits, language],
   );
   const date = strings.format.longDate(trip.startedAt);
-  const titleLayout = layOutTitle(title);
+  const { width: titleWidth, ...titleLayout } = layOutTitle(title);
 
   return (
     <View
@@ -55,7 +55,7 @@ export const Poster = memo(function Poster({ record, track, title, width }: Post
             {date.toUpperCase()}
           </PosterText>
         </PosterBox>
-        <PosterBox box={TITLE_BOX}>
+        <PosterBox box={{ ...TITLE_BOX, width: titleWidth }}>
           <PosterText {...titleLayout} letterSpacing={-0.02 * titleLayout.fontSize}>
             {title}
           </PosterText>

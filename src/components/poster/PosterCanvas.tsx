@@ -1,5 +1,12 @@
 import { createContext, type PropsWithChildren, use } from 'react';
-import { StyleSheet, Text, type TextStyle, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  Text,
+  type TextStyle,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Size } from '../../domain/geo/viewport';
@@ -13,7 +20,7 @@ export const PosterScaleContext = createContext(1);
 
 interface PosterBoxProps extends PropsWithChildren {
   box: Box;
-  style?: ViewStyle;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function PosterBox({ box, style, children }: PosterBoxProps) {
@@ -22,7 +29,8 @@ export function PosterBox({ box, style, children }: PosterBoxProps) {
     left: box.x * scale,
     top: box.y * scale,
     width: box.width * scale,
-    height: box.height * scale,
+    // With a fixed height, rounding to pixels could cut off the last line of text.
+    minHeight: box.height * scale,
   };
   return <View style={[styles.box, frame, style]}>{children}</View>;
 }

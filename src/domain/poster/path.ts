@@ -49,7 +49,7 @@ export function samplePolyline(vertices: readonly Point[], spacing: number): Poi
   if (!previous) return [];
   const samples = [previous];
   for (const vertex of vertices) {
-    const from = previous;
+    const from: Point = previous;
     const stepCount = Math.floor(Math.hypot(vertex.x - from.x, vertex.y - from.y) / spacing);
     for (let step = 1; step <= stepCount; step += 1) {
       previous = {

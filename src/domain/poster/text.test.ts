@@ -5,13 +5,17 @@ describe('layOutTitle', () => {
     expect(layOutTitle('East coast')).toMatchObject({ fontSize: 48, lineCount: 1 });
   });
 
+  it('narrows a two-line title, so that its last line is not a lone word', () => {
+    expect(layOutTitle('Tuesday evening on Route 7').width).toBeLessThan(400);
+  });
+
   it.each([
     ['Hangul syllables', '길', 0.87],
     ['emoji', '🌊', 1.25],
     ['capital letters', 'W', 0.97],
   ])('leaves room for 60 %s', (_, glyph, glyphWidthEm) => {
-    const { fontSize, lineCount } = layOutTitle(glyph.repeat(60));
-    const glyphsPerLine = Math.floor(512 / (fontSize * glyphWidthEm));
+    const { fontSize, lineCount, width } = layOutTitle(glyph.repeat(60));
+    const glyphsPerLine = Math.floor(width / (fontSize * glyphWidthEm));
     expect(glyphsPerLine * lineCount).toBeGreaterThanOrEqual(60);
   });
 });

@@ -22,6 +22,7 @@ const FALLBACK_GLYPH_WIDTH_EM = 1.3;
 const TITLE_FONT_SIZES = [48, 42, 36, 30, 26];
 /** Sixty emoji fit at this size. */
 const MIN_TITLE_FONT_SIZE = 19;
+const BALANCED_WIDTH_RATIOS = [0.6, 0.65, 0.7, 0.75, 0.8, 0.85, 0.9];
 const LINE_HEIGHT_RATIO = 1.19;
 
 const MAX_LABEL_WIDTH_EM = 13;
@@ -57,8 +58,23 @@ function estimateLineWidths(text: string, fontSize: number, maxWidth: number): n
   return [...lineWidths, lineWidth];
 }
 
-/** Returns the largest type at which `title` fits its box. */
-export function layOutTitle(title: string): TextLayout {
+/** Returns the narrowest width that adds no line, so that the last line is not a lone word. */
+function getBalancedTitleWidth(title: string, fontSize: number): number {
+  const countLines = (width: number) => estimateLineWidths(title, fontSize, width).length;
+  const lineCount = countLines(TITLE_BOX.width);
+  if (lineCount === 1) return TITLE_BOX.width;
+  const longestWordWidth = Math.max(
+    ...title.split(' ').map((word) => estimateTextWidth(word, fontSize)),
+  );
+  return (
+    BALANCED_WIDTH_RATIOS.map((ratio) => ratio * TITLE_BOX.width).find(
+      (width) => width >= longestWordWidth && countLines(width) === lineCount,
+    ) ?? TITLE_BOX.width
+  );
+}
+
+/** Returns the largest type at which `title` fits its box, and the width to wrap it at. */
+export function layOutTitle(title: string): TextLayout & { width: number } {
   const getMaxLineCount = (fontSize: number) =>
     Math.floor(TITLE_BOX.height / (fontSize * LINE_HEIGHT_RATIO));
   const fontSize =
@@ -69,6 +85,7 @@ export function layOutTitle(title: string): TextLayout {
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT_RATIO,
     lineCount: getMaxLineCount(fontSize),
+    width: getBalancedTitleWidth(title, fontSize),
   };
 }
 

@@ -17,6 +17,9 @@ interface CollectionSummaryProps {
   coverageByRoute: CoverageByRoute | null;
 }
 
+/** With more routes lit than this, thinner lines keep them apart. */
+const DENSE_MAP_ROUTE_COUNT = 15;
+
 export function CollectionSummary({
   collectedCount,
   totalKm,
@@ -34,7 +37,7 @@ export function CollectionSummary({
     <View style={styles.summary}>
       <View style={styles.figures}>
         <View accessible>
-          <AppText isFigure variant="hero" color="primaryForeground" maxFontSizeMultiplier={1}>
+          <AppText variant="hero" color="primaryForeground" maxFontSizeMultiplier={1}>
             {collectedCount}
             <Text
               style={[styles.routeCount, { color: colors.foregroundSubtle }]}
@@ -51,6 +54,7 @@ export function CollectionSummary({
           network={roadNetwork}
           lines={drivenLines}
           lineColor={colors.primaryForeground}
+          lineWidth={collectedCount > DENSE_MAP_ROUTE_COUNT ? 1.1 : 2}
           landColor={colors.surfaceRaised}
           roadColor={colors.mapRoad}
         />
