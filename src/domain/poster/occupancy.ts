@@ -4,7 +4,7 @@ import type { Point } from '../geo/viewport';
 import { type Box, doBoxesOverlap, expandBox, getDistanceToBox, isBoxInside } from './box';
 import { MAP_BOX } from './canvas';
 
-export interface Marker {
+interface Marker {
   point: Point;
   radius: number;
 }

@@ -2,7 +2,7 @@ import { type Line, toPosition } from '../geo/types';
 import type { Point } from '../geo/viewport';
 import type { TrackPoint } from '../trips/trackPoint';
 
-export interface VisiblePath {
+interface VisiblePath {
   /** The stretches that were recorded without a break. */
   runs: TrackPoint[][];
   /** Straight lines across the breaks in the recording. */

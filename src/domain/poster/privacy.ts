@@ -11,7 +11,7 @@ const GRID_NODES_PER_DEGREE = 500;
 /** 500 m, plus the greatest distance from a home to its grid node. */
 const ZONE_RADIUS_M = PRIVATE_DISTANCE_M + 150;
 
-export interface PrivacyFilter {
+interface PrivacyFilter {
   isPointVisible: (point: TrackPoint) => boolean;
   isStopVisible: (stop: Coordinate) => boolean;
 }

@@ -1,4 +1,4 @@
-export interface ScaleBar {
+interface ScaleBar {
   distanceM: number;
   length: number;
 }
