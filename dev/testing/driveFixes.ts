@@ -6,7 +6,7 @@ import { getItem } from '../../src/domain/roads/getItem';
 import { measureVertexOffsetsM } from '../../src/domain/roads/lineMeasure';
 import { type EpochMs, SECOND_MS } from '../../src/domain/time/koreanTime';
 
-export interface FixOptions {
+interface FixOptions {
   /** The time of the first fix. */
   startAt: EpochMs;
   intervalMs?: number;

@@ -17,7 +17,7 @@ export interface RadarDriveOptions {
 }
 
 /** One trip through the pure radar, with no store. Tests may replace `state` and `network`. */
-export interface RadarDrive {
+interface RadarDrive {
   state: RadarState;
   network: RoadNetwork;
   events: RadarEvent[];

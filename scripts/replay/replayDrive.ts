@@ -19,7 +19,7 @@ import type { Drive } from './driveInput';
 /** For a drive that never meets a national road, where the route makes no difference. */
 const DEFAULT_ROUTE_ID = '1';
 
-export interface ReplayResult {
+interface ReplayResult {
   id: string;
   announcements: (Pick<Announcement, 'placeId' | 'etaMin' | 'outcome'> & {
     reasonText: string | null;
