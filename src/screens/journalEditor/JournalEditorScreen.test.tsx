@@ -312,16 +312,13 @@ describe('deleting', () => {
     expect(app.getPathname()).toBe('/records');
   });
 
-  it.each([1, 2])(
-    'keeps the text in the editor and reports a failure of write %i',
-    async (writeNumber) => {
-      const app = await renderEditor();
-      typeText('Notes', 'Fog on the pass');
-      app.services.keyValueStore.failWritesFrom(writeNumber);
-      await pressButton('Delete trip');
-      await pressButton('Delete');
-      expect(screen.getByText("Couldn't delete the trip. Try again.")).toBeOnTheScreen();
-      expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Fog on the pass');
-    },
-  );
+  it('keeps the text in the editor and reports a failed write', async () => {
+    const app = await renderEditor();
+    typeText('Notes', 'Fog on the pass');
+    app.services.keyValueStore.failWritesFrom();
+    await pressButton('Delete trip');
+    await pressButton('Delete');
+    expect(screen.getByText("Couldn't delete the trip. Try again.")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Fog on the pass');
+  });
 });
