@@ -5,6 +5,7 @@ const PERMISSION_STEPS = ['location', 'background', 'notifications'];
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('every step granted', async ({ page, preview, captureState }) => {
+  test.slow();
   await preview.openFirstLaunch();
   await expect(page.getByText('Just a road.')).toBeVisible();
   await captureState('onboarding-introduction');

@@ -47,7 +47,7 @@ test('about pages', async ({ page, preview, captureState }) => {
     await captureState(`settings-${name}`);
   }
 
-  await getButton(page, '@babel/core, MIT').click();
+  await getButton(page, '@babel/core').click();
   await expect(page.getByText(/Permission is hereby granted/)).toBeVisible();
   await captureState('settings-license');
 });

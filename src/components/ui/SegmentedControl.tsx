@@ -18,7 +18,7 @@ interface SegmentedControlProps<Value> {
 }
 
 /** Equal segments, of which one is selected. */
-export function SegmentedControl<Value>({
+export function SegmentedControl<Value extends string | number | boolean>({
   label,
   options,
   value,
@@ -31,7 +31,11 @@ export function SegmentedControl<Value>({
     borderColor: primaryForeground,
   };
   return (
-    <Panel role="radiogroup" aria-label={label} style={[styles.track, !isStacked && styles.row]}>
+    <Panel
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { flexDirection: isStacked ? 'column' : 'row' }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -58,7 +62,6 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { padding: 3 },
-  row: { flexDirection: 'row' },
   segment: {
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,

@@ -130,7 +130,7 @@ describe('the "always" step', () => {
 describe('feedback', () => {
   it.each([
     ['foregroundLocation', 'granted', 'Location is on'],
-    ['foregroundLocation', 'denied', "Without location, Gilmok can't find your road"],
+    ['foregroundLocation', 'denied', "Nearby roads can't be found"],
     ['backgroundLocation', 'granted', 'Gilmok will keep speaking beside other apps'],
     ['backgroundLocation', 'denied', 'The radar will work only while Gilmok is open'],
     ['notifications', 'granted', 'Notifications are on'],

@@ -23,6 +23,7 @@ export function StepLayout({ illustration, title, body, footer, children }: Step
   const paddingBottom = useBottomPadding();
   const isLandscape = width > height;
   const isCompact = height < COMPACT_HEIGHT;
+  const paddingHorizontal = isCompact ? spacing.md : spacing.lg;
   const picture = (
     <View aria-hidden style={styles.picture}>
       {illustration}
@@ -40,7 +41,7 @@ export function StepLayout({ illustration, title, body, footer, children }: Step
       <View style={styles.column}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
           {!isLandscape && picture}
-          <View style={[styles.text, isCompact && styles.compactText]}>
+          <View style={[styles.text, isCompact && styles.compactText, { paddingHorizontal }]}>
             <Headline variant={isCompact ? 'title' : 'display'} text={title} />
             <AppText variant={isCompact ? 'caption' : 'body'} color="foregroundSubtle">
               {body}
@@ -48,7 +49,7 @@ export function StepLayout({ illustration, title, body, footer, children }: Step
             {children}
           </View>
         </ScrollView>
-        <View style={styles.footer}>{footer}</View>
+        <View style={[styles.footer, { paddingHorizontal }]}>{footer}</View>
       </View>
     </View>
   );
@@ -58,8 +59,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   column: { flex: 1.25, maxWidth: MAX_CONTENT_WIDTH },
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
-  picture: { flex: 1, minHeight: 120 },
-  text: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  compactText: { gap: spacing.sm, paddingVertical: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  picture: { flex: 1, minHeight: 120, marginHorizontal: spacing.md },
+  text: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  compactText: { gap: 12, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -4,7 +4,7 @@ import { AppText, Icon, Touchable, type IconName } from '../../components/ui';
 import { spacing, type ColorName } from '../../theme';
 
 interface LinkRowProps {
-  icon?: IconName;
+  icon: IconName;
   label: string;
   value?: string;
   valueColor?: ColorName;
@@ -16,7 +16,7 @@ interface LinkRowProps {
 export function LinkRow({
   icon,
   label,
-  value = '',
+  value,
   valueColor = 'foregroundSubtle',
   hint,
   onPress,
@@ -28,12 +28,12 @@ export function LinkRow({
       onPress={onPress}
       style={styles.row}
     >
-      {icon && <Icon name={icon} color="foregroundSubtle" />}
+      <Icon name={icon} color="foregroundSubtle" />
       <View style={styles.texts}>
         <AppText variant="bodyStrong" style={styles.text}>
           {label}
         </AppText>
-        {value !== '' && (
+        {value && (
           <AppText variant="caption" color={valueColor} style={styles.text}>
             {value}
           </AppText>

@@ -48,7 +48,7 @@ export const about = {
     title: 'Privacy',
     headline: 'Your trips *stay with you*',
     intro:
-      'Gilmok has no server. Your exact position and the path you drive never leave this phone.',
+      'Gilmok has no server, and never sends your exact position or the path you drive to anyone.',
     noAds: 'No ads',
     noAnalytics: 'No analytics',
     recipientsTitle: 'Who sees what',
@@ -57,7 +57,7 @@ export const about = {
       publicData: {
         title: 'Public Data Portal',
         subtitle: 'apis.data.go.kr · api.data.go.kr',
-        body: 'Sees which squares of about 10 km you are in or heading for. Gilmok asks for lists by province and district, for the hours of a whole square’s places, and for the sunset at its centre. Requests name the app and your phone’s platform, never you.',
+        body: 'Sees which squares of about 10\u00a0km you are in or heading for. Gilmok asks for lists by province and district, for the hours of a whole square’s places, and for the sunset at its centre. Requests name the app and your phone’s platform, never you.',
       },
       photos: {
         title: 'Korea Tourism Organization',
@@ -67,7 +67,7 @@ export const about = {
       map: {
         title: 'Mapbox',
         subtitle: 'api.mapbox.com · events.mapbox.com',
-        body: 'Sees which map tiles are on screen, each about 30 km wide or more. Its location telemetry is turned off. To count monthly users, its software still sends an identifier for this installation, with the phone model and the system, app and map versions.',
+        body: 'Sees which map tiles are on screen, each about 30\u00a0km wide or more. Its location telemetry is turned off. To count monthly users, its software still sends an identifier for this installation, with the phone model and the system, app and map versions.',
       },
       navigation: {
         title: 'Your navigation app',

@@ -11,13 +11,13 @@ export const onboarding = {
   requestFailed: "Couldn't ask for permission. You can allow it later in Settings.",
   foregroundLocation: {
     title: 'See what’s\n*just ahead.*',
-    body: 'Your location finds the national roads near you, and the one place worth a stop 3 to 7 minutes ahead.',
+    body: 'Gilmok uses your location to find the national roads near you, and the one place worth a stop 3 to 7 minutes ahead.',
     promptHints: {
       ios: 'Choose “Allow While Using App” and keep Precise on.',
       android: 'Choose “Precise”, then “While using the app”.',
     },
     granted: 'Location is on',
-    denied: "Without location, Gilmok can't find your road",
+    denied: "Nearby roads can't be found",
   },
   backgroundLocation: {
     title: 'Keep your\n*navigation on.*',
@@ -32,13 +32,16 @@ export const onboarding = {
   notifications: {
     title: 'One glance.\n*No nagging.*',
     body: 'While another app is open, the place ahead arrives as one notification. It leaves once you pass, and never reminds you.',
-    promptHints: { ios: 'Choose “Allow”.', android: 'Choose “Allow”.' },
+    promptHints: {
+      ios: 'Choose “Allow” when your phone asks.',
+      android: 'Choose “Allow” when your phone asks.',
+    },
     granted: 'Notifications are on',
     denied: 'Cards will stay inside the app',
   },
   example: {
     placeName: 'Bukpyeong Market',
-    announcement: 'Market day today. On your right in 5 minutes.',
+    announcement: 'Market day today.\nOn your right in 5 minutes.',
     navigationApp: 'Your navigation app',
     now: 'now',
   },

@@ -49,7 +49,7 @@ export const about: Strings['about'] = {
   privacy: {
     title: '개인정보 보호',
     headline: '여행은 *내 휴대폰에만*',
-    intro: '길목에는 서버가 없어요. 정확한 위치와 달린 길은 이 휴대폰 밖으로 나가지 않아요.',
+    intro: '길목에는 서버가 없어요. 정확한 위치와 달린 길을 어디에도 보내지 않아요.',
     noAds: '광고 없이',
     noAnalytics: '이용 분석 없이',
     recipientsTitle: '누가 무엇을 알 수 있나요',

@@ -34,13 +34,16 @@ export const onboarding: Strings['onboarding'] = {
   notifications: {
     title: '알림은\n*딱 한 번만.*',
     body: '다른 앱을 보는 동안에는 앞에 있는 장소를 알림 하나로 보여 드려요. 지나치면 사라지고, 다시 울리지 않아요.',
-    promptHints: { ios: '‘허용’을 골라 주세요.', android: '‘허용’을 골라 주세요.' },
+    promptHints: {
+      ios: '창이 뜨면 ‘허용’을 골라 주세요.',
+      android: '창이 뜨면 ‘허용’을 골라 주세요.',
+    },
     granted: '알림을 허용했어요',
     denied: '카드는 앱 안에서만 보여 드릴게요',
   },
   example: {
     placeName: '북평민속시장',
-    announcement: '오늘 장날이에요. 5분 뒤 오른쪽에 있어요.',
+    announcement: '오늘 장날이에요.\n5분 뒤 오른쪽에 있어요.',
     navigationApp: '쓰던 내비게이션',
     now: '지금',
   },

@@ -12,7 +12,7 @@ import { SpeechBubble } from './SpeechBubble';
 const MAINLAND_BOUNDS: Bounds = { west: 125.9, south: 34.25, east: 129.7, north: 38.62 };
 
 /** On a smaller map the bubble would hide the lit route. */
-const MIN_HEIGHT_FOR_BUBBLE = 300;
+const MIN_HEIGHT_FOR_BUBBLE = 380;
 
 /** The national roads with route 7 lit, and an announcement from it. */
 export function NetworkIllustration() {
@@ -34,4 +34,4 @@ export function NetworkIllustration() {
   );
 }
 
-const styles = StyleSheet.create({ bubble: { top: '22%', left: spacing.lg } });
+const styles = StyleSheet.create({ bubble: { top: '22%', left: spacing.sm } });
