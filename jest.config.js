@@ -18,6 +18,11 @@ const createPhoneProject = (platform) => ({
   ...sharedOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // Metro reads this entry's "react-native" field, and only that source compiles to worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['<rootDir>/dev/testing/setUpScreenTests.js'],
   testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', `${NATIVE_SERVICE_TESTS}**/*.test.ts`],
 });

@@ -8,13 +8,15 @@ import { useServices } from './useServices';
 /** Returns a function that prompts for a permission, or opens system settings once it was answered. */
 export function usePermissionRemedy(): (kind: PermissionKind) => void {
   const dispatch = useAppDispatch();
-  const { permissions } = useServices();
+  const { permissions, device } = useServices();
   const statuses = useAppSelector(selectPermissions);
-  return (kind) =>
+  return (kind) => {
+    // iOS prompts for "always" once, and reports a refusal as undetermined after a relaunch.
+    const isPromptSpent = kind === 'backgroundLocation' && device.platform === 'ios';
+    const canPrompt = statuses[kind] === 'undetermined' && !isPromptSpent;
     void logOnFailure(
       'permissionRemedy',
-      statuses[kind] === 'undetermined'
-        ? dispatch(requestPermission(kind))
-        : permissions.openAppSettings(),
+      canPrompt ? dispatch(requestPermission(kind)) : permissions.openAppSettings(),
     );
+  };
 }

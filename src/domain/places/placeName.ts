@@ -1,4 +1,4 @@
-import { romanize } from 'es-hangul';
+import { disassembleCompleteCharacter, romanize } from 'es-hangul';
 
 import type { Language } from '../language';
 
@@ -31,8 +31,18 @@ const ENGLISH_BY_SUFFIX = Object.entries({
 
 const HANGUL_WORD = /[가-힣]+/g;
 
+/** Names keep the "h" after ㄱ, ㄷ or ㅂ, as in Mukho, which `romanize` merges into the consonant. */
+function splitBeforeAspirate(word: string): string[] {
+  const letters = Array.from(word, disassembleCompleteCharacter);
+  const index = letters.findIndex(
+    (letter, at) =>
+      letter?.choseong === 'ㅎ' && /^[ㄱㄷㅂ]$/.test(letters[at - 1]?.jongseong ?? ''),
+  );
+  return index < 0 ? [word] : [word.slice(0, index), ...splitBeforeAspirate(word.slice(index))];
+}
+
 function romanizeWord(word: string): string {
-  const romanized = romanize(word);
+  const romanized = splitBeforeAspirate(word).map(romanize).join('');
   return romanized.charAt(0).toUpperCase() + romanized.slice(1);
 }
 

@@ -182,10 +182,10 @@ describe('the screen', () => {
   });
 
   it('says so when the trip cannot be stored', async () => {
-    const app = await renderDriving();
+    const app = await renderAfterSettingOff();
     app.services.keyValueStore.failWritesFrom();
 
-    await app.drive(START, offsetFromStart(0.25));
+    await app.drive(offsetFromStart(0.25), offsetFromStart(0.35));
 
     expect(screen.getByText(/this trip isn't being saved/)).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, RouteShield, Statistic } from '../../components/ui';
-import { getKoreanDate } from '../../domain/time/koreanTime';
+import { getKoreanDate, MINUTE_MS } from '../../domain/time/koreanTime';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
 import { useStrings } from '../../hooks/useStrings';
@@ -50,6 +50,7 @@ export function StatusStrip({ isVertical }: { isVertical: boolean }) {
   const now = Math.max(useNow(), position?.at ?? 0);
   const sunset = useAppSelector((state) => position && selectNextSunset(state, position, now));
   const isTomorrow = sunset && getKoreanDate(sunset) !== getKoreanDate(now);
+  const isSpeedKnown = position && now - position.at < MINUTE_MS;
   const align = isVertical ? 'left' : 'center';
   const variant = isVertical ? 'display' : 'title';
 
@@ -58,7 +59,7 @@ export function StatusStrip({ isVertical }: { isVertical: boolean }) {
       <Statistic
         align={align}
         variant={variant}
-        value={position ? String(Math.round(position.speedKmh)) : NO_VALUE}
+        value={isSpeedKnown ? String(Math.round(position.speedKmh)) : NO_VALUE}
         caption={driving.speedUnit}
       />
       <Statistic

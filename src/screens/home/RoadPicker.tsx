@@ -67,4 +67,4 @@ export function RoadPicker({ position, areTilesUnavailable }: RoadPickerProps) {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: 2, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({ header: { gap: 2, paddingVertical: spacing.xs } });

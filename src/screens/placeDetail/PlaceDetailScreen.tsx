@@ -29,7 +29,6 @@ function PlaceActions({ place }: { place: Place }) {
         onPress={toggleSaved}
       />
       <Button
-        icon="navigate"
         label={navigation.open}
         onPress={() => setIsChoosingApp(true)}
         style={styles.mainAction}
@@ -79,7 +78,7 @@ export function PlaceDetailScreen() {
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   photoBlock: { gap: spacing.xs },
-  photo: { aspectRatio: 4 / 3, maxHeight: 300, width: '100%', borderRadius: radii.xl },
+  photo: { aspectRatio: 3 / 2, maxHeight: 300, width: '100%', borderRadius: radii.xl },
   backButton: { position: 'absolute', top: spacing.sm, left: spacing.lg },
   actions: { flexDirection: 'row', gap: spacing.sm },
   mainAction: { flex: 1 },

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -23,11 +24,18 @@ export function SavedPlaceRow({ savedPlace: { place, savedAt }, onRemove }: Save
   const strings = useStrings();
   const language = useLanguage();
   const panelStyle = usePanelStyle();
+  const [isSwiped, setIsSwiped] = useState(false);
   const category = getCategory(place);
   const facts = [
     place.district && getDistrictName(place.district, language),
     strings.format.monthDay(savedAt),
   ];
+
+  function openPlace() {
+    // A tap on a swiped row closes it.
+    if (!isSwiped)
+      router.navigate({ pathname: '/place/[placeId]', params: { placeId: place.placeId } });
+  }
 
   const renderRemoveButton = (
     _progress: unknown,
@@ -50,14 +58,17 @@ export function SavedPlaceRow({ savedPlace: { place, savedAt }, onRemove }: Save
   );
 
   return (
-    <Swipeable overshootRight={false} renderRightActions={renderRemoveButton}>
+    <Swipeable
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+      renderRightActions={renderRemoveButton}
+    >
       <View style={panelStyle}>
         <Touchable
           accessibilityActions={[{ name: 'remove', label: strings.saved.remove }]}
           onAccessibilityAction={() => void onRemove()}
-          onPress={() =>
-            router.navigate({ pathname: '/place/[placeId]', params: { placeId: place.placeId } })
-          }
+          onPress={openPlace}
           style={styles.row}
         >
           <PlacePhoto place={place} style={styles.photo} iconSize={28} />
