@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -7,6 +7,7 @@ import { LandLayer } from '../../src/components/map/LandLayer';
 import { RoadLayer } from '../../src/components/map/RoadLayer';
 import { toPosition } from '../../src/domain/geo/types';
 import { fitViewport, type Viewport } from '../../src/domain/geo/viewport';
+import { useAppSelector } from '../../src/hooks/useAppStore';
 import { useLayoutSize } from '../../src/hooks/useLayoutSize';
 import { useServices } from '../../src/hooks/useServices';
 import { useColors } from '../../src/hooks/useTheme';
@@ -18,10 +19,22 @@ const COUNTRY_METRES_PER_PIXEL = 500;
 const MARKER_BOX_SIZE = 240;
 
 /** The stand-in for the Mapbox map: bundled land and roads, with a fixed camera and no tiles. */
-export function SvgMap({ bounds, padding, lines, lineColor, markers, radius }: MapViewProps) {
+export function SvgMap({
+  bounds,
+  padding,
+  lines,
+  lineColor,
+  markers,
+  radius,
+  onTilesUnavailable,
+}: MapViewProps) {
   const colors = useColors();
   const { roadNetwork } = useServices();
   const { size, onLayout } = useLayoutSize();
+
+  // Mapbox would lose its tiles with the connection.
+  const isConnected = useAppSelector((state) => state.places.isConnected);
+  useEffect(() => onTilesUnavailable?.(!isConnected), [isConnected, onTilesUnavailable]);
 
   // The layers are memoised on `viewport`, and callers pass new objects with equal values.
   const { west, south, east, north } = bounds;

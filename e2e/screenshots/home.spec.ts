@@ -9,6 +9,10 @@ test('home', async ({ page, preview, captureState }) => {
   await expect(page.getByText(/Market day today/)).toBeVisible();
   await captureState('home-roads');
 
+  await preview.run((dev) => dev.updateWorld({ network: 'airplane' }));
+  await captureState('home-no-tiles');
+  await preview.run((dev) => dev.updateWorld({ network: 'online' }));
+
   await preview.run((dev) => dev.startTrip());
   await captureState('home-active-trip');
 

@@ -1,9 +1,11 @@
+import { useState } from 'react';
+
 import { useAppSelector } from '../hooks/useAppStore';
 import { usePermissionRemedy } from '../hooks/usePermissionRemedy';
 import { useStrings } from '../hooks/useStrings';
 import type { PermissionKind, PermissionState } from '../services/interfaces/permissions';
 import { selectPermissions } from '../store/location/locationSlice';
-import { Banner, type IconName } from './ui';
+import { Banner, Button, Dialog, type IconName } from './ui';
 
 interface Limitation {
   messageKey: 'approximate' | 'foregroundOnly' | 'notificationsOff';
@@ -34,15 +36,34 @@ function findLimitation(permissions: PermissionState): Limitation | null {
 
 /** Names the missing permission that limits the radar most. A driver is told only of location. */
 export function PermissionBanner({ isDriving = false }: { isDriving?: boolean }) {
-  const strings = useStrings().permissions;
+  const { permissions: strings, onboarding } = useStrings();
   const remedyPermission = usePermissionRemedy();
   const limitation = findLimitation(useAppSelector(selectPermissions));
+  const [isDisclosing, setIsDisclosing] = useState(false);
   if (!limitation || (isDriving && limitation.kind === 'notifications')) return null;
+
+  const { icon, messageKey, kind } = limitation;
+  function remedy() {
+    setIsDisclosing(false);
+    remedyPermission(kind);
+  }
+  // Background location is never asked for without saying what it is used for.
+  const onPress = kind === 'backgroundLocation' ? () => setIsDisclosing(true) : remedy;
   return (
-    <Banner
-      icon={limitation.icon}
-      message={strings[limitation.messageKey]}
-      action={{ label: strings.turnOn, onPress: () => remedyPermission(limitation.kind) }}
-    />
+    <>
+      <Banner
+        icon={icon}
+        message={strings[messageKey]}
+        action={{ label: strings.turnOn, onPress }}
+      />
+      <Dialog
+        isVisible={isDisclosing}
+        title={strings.allowAlways}
+        body={onboarding.backgroundLocation.body}
+        onCancel={() => setIsDisclosing(false)}
+      >
+        <Button label={onboarding.continue} onPress={remedy} />
+      </Dialog>
+    </>
   );
 }

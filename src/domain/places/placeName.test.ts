@@ -7,6 +7,7 @@ describe('getPlaceName', () => {
 
   it.each([
     ['삼화사', 'Samhwasa'],
+    ['묵호항', 'Mukhohang'],
     ['북평시장', 'Bukpyeong Market'],
     ['망상 해수욕장', 'Mangsang Beach'],
     ['DMZ박물관(고성)', 'DMZ Museum (Goseong)'],

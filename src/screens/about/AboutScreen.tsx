@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Banner } from '../../components/ui';
+import { AppText, Banner, ScrollScreen } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { useStrings } from '../../hooks/useStrings';
 import { spacing } from '../../theme';
-import { ScrollScreen } from '../settings/ScrollScreen';
-import { AppMark } from './AppMark';
+import { AppMark } from '../../components/AppMark';
 import { PageIntro } from './PageIntro';
 
 export function AboutScreen() {

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { NotFound } from '../../components/NotFound';
-import { AppText } from '../../components/ui';
-import { ScrollScreen } from '../settings/ScrollScreen';
+import { AppText, ScrollScreen } from '../../components/ui';
 import { getLicenseText, LICENSED_WORKS } from './licenses';
 
 export function LicenseScreen() {

@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Pill } from '../../components/ui';
+import { LabelledSection, Pill, RowGroup, ScrollScreen } from '../../components/ui';
 import { useStrings } from '../../hooks/useStrings';
 import { spacing } from '../../theme';
-import { LabelledSection } from '../settings/LabelledSection';
-import { RowGroup } from '../settings/RowGroup';
-import { ScrollScreen } from '../settings/ScrollScreen';
 import { InfoRow } from './InfoRow';
 import { PageIntro } from './PageIntro';
 

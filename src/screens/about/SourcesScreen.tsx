@@ -1,9 +1,7 @@
-import { Touchable } from '../../components/ui';
+import { RowGroup, ScrollScreen, Touchable } from '../../components/ui';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useStrings } from '../../hooks/useStrings';
-import { RowGroup } from '../settings/RowGroup';
-import { ScrollScreen } from '../settings/ScrollScreen';
 import { InfoRow } from './InfoRow';
 import { PageIntro } from './PageIntro';
 

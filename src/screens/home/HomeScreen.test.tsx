@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createPlace } from '../../../dev/fixtures/createPlace';
-import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
+import { flushUpdates, pressButton, renderApp } from '../../../dev/testing/renderApp';
 import { offsetFromStart, START, TEST_NETWORK } from '../../../dev/testing/testRoads';
 import { getRouteLines } from '../../domain/roads/routeGeometry';
 import { endTrip } from '../../store/trip/tripThunks';
@@ -114,6 +114,20 @@ describe('permissions', () => {
   ])('shows a banner for %j', async (permissions, expectedMessage) => {
     await renderApp({ permissions });
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('explains background location before it prompts for it', async () => {
+    const { services } = await renderApp({
+      platform: 'android',
+      permissions: { backgroundLocation: 'undetermined' },
+    });
+
+    await pressButton('Turn on');
+    expect(screen.getByText(/even when the app is closed or not in use/)).toBeOnTheScreen();
+    expect(services.permissions.requests).toEqual([]);
+
+    await pressButton('Continue');
+    expect(services.permissions.requests).toEqual(['backgroundLocation']);
   });
 
   it('reads the permissions again when the app returns to the foreground', async () => {

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useStrings } from '../../hooks/useStrings';
 import { selectPermissions } from '../../store/location/locationSlice';
 import { selectSettings } from '../../store/settings/settingsSlice';
-import { useSettingsUpdate } from '../settings/useSettingsUpdate';
+import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
 import { Introduction } from './Introduction';
 import { PermissionStep } from './PermissionStep';
 import { getNextStep, type PermissionStepKind } from './permissionSteps';

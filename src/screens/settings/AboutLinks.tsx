@@ -1,10 +1,9 @@
 import { useRouter } from 'expo-router';
 
+import { LabelledSection, RowGroup } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { useStrings } from '../../hooks/useStrings';
-import { LabelledSection } from './LabelledSection';
 import { LinkRow } from './LinkRow';
-import { RowGroup } from './RowGroup';
 
 export function AboutLinks() {
   const router = useRouter();

@@ -1,9 +1,8 @@
-import { SegmentedControl } from '../../components/ui';
+import { LabelledSection, SegmentedControl } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useStrings } from '../../hooks/useStrings';
 import { selectSettings } from '../../store/settings/settingsSlice';
-import { LabelledSection } from './LabelledSection';
-import { useSettingsUpdate } from './useSettingsUpdate';
+import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
 
 export function AppearanceSettings() {
   const strings = useStrings().settings;

@@ -1,13 +1,11 @@
 import { CATEGORY_ICONS } from '../../components/CategoryPill';
-import { Banner, SwitchRow } from '../../components/ui';
+import { Banner, LabelledSection, RowGroup, SwitchRow } from '../../components/ui';
 import { CATEGORIES, type Category } from '../../domain/places/place';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useStrings } from '../../hooks/useStrings';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { CATEGORY_COLOR_NAMES } from '../../theme';
-import { LabelledSection } from './LabelledSection';
-import { RowGroup } from './RowGroup';
-import { useSettingsUpdate } from './useSettingsUpdate';
+import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
 
 export function CategorySettings() {
   const strings = useStrings();

@@ -1,4 +1,4 @@
-import type { IconName } from '../../components/ui';
+import { LabelledSection, RowGroup, type IconName } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { usePermissionRemedy } from '../../hooks/usePermissionRemedy';
 import { useServices } from '../../hooks/useServices';
@@ -6,9 +6,7 @@ import { useStrings } from '../../hooks/useStrings';
 import type { PermissionKind, PermissionState } from '../../services/interfaces/permissions';
 import { logOnFailure } from '../../store/asyncHelpers';
 import { selectPermissions } from '../../store/location/locationSlice';
-import { LabelledSection } from './LabelledSection';
 import { LinkRow } from './LinkRow';
-import { RowGroup } from './RowGroup';
 
 const ICONS: Record<PermissionKind, IconName> = {
   foregroundLocation: 'location-outline',

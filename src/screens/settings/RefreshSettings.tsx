@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Banner, Button } from '../../components/ui';
+import { Banner, Button, LabelledSection } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePosition } from '../../hooks/usePosition';
@@ -8,7 +8,6 @@ import { useStrings } from '../../hooks/useStrings';
 import { formatClockTime } from '../../i18n/formatNumbers';
 import { refreshAreas } from '../../store/places/areaThunks';
 import { selectSettings } from '../../store/settings/settingsSlice';
-import { LabelledSection } from './LabelledSection';
 
 const RESULT_APPEARANCES = {
   done: { icon: 'checkmark-circle', color: 'positive' },

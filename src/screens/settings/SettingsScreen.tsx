@@ -1,3 +1,4 @@
+import { ScrollScreen } from '../../components/ui';
 import { useStrings } from '../../hooks/useStrings';
 import { AboutLinks } from './AboutLinks';
 import { AppearanceSettings } from './AppearanceSettings';
@@ -5,7 +6,6 @@ import { CategorySettings } from './CategorySettings';
 import { ClearDataButton } from './ClearDataButton';
 import { PermissionSettings } from './PermissionSettings';
 import { RefreshSettings } from './RefreshSettings';
-import { ScrollScreen } from './ScrollScreen';
 import { VoiceSettings } from './VoiceSettings';
 
 export function SettingsScreen() {

@@ -1,11 +1,10 @@
-import { Button, SegmentedControl } from '../../components/ui';
+import { Button, LabelledSection, SegmentedControl } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
 import { selectSettings } from '../../store/settings/settingsSlice';
-import { LabelledSection } from './LabelledSection';
-import { useSettingsUpdate } from './useSettingsUpdate';
+import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
 
 export function VoiceSettings() {
   const strings = useStrings().settings;

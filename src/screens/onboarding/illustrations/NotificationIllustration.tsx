@@ -5,7 +5,7 @@ import { Divider, Panel } from '../../../components/ui';
 import { useStrings } from '../../../hooks/useStrings';
 import { useColors } from '../../../hooks/useTheme';
 import { radii, spacing } from '../../../theme';
-import { AppMark } from '../../about/AppMark';
+import { AppMark } from '../../../components/AppMark';
 import { Artboard, ArtboardText } from './Artboard';
 import { PHONE_SCREEN_SIZE, PhoneOutline } from './PhoneOutline';
 

@@ -1,8 +1,9 @@
 import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Divider, Panel } from '../../components/ui';
 import { spacing } from '../../theme';
+import { Divider } from './Divider';
+import { Panel } from './Panel';
 
 /** A card of rows with a hairline between them. */
 export function RowGroup({ children }: PropsWithChildren) {

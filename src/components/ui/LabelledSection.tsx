@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/ui';
 import { spacing } from '../../theme';
+import { AppText } from './AppText';
 
 interface LabelledSectionProps extends PropsWithChildren {
   label: string;

@@ -1,8 +1,8 @@
-import type { Settings } from '../../domain/settings';
-import { useAppDispatch } from '../../hooks/useAppStore';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useStrings } from '../../hooks/useStrings';
-import { updateSettings } from '../../store/settings/settingsThunks';
+import type { Settings } from '../domain/settings';
+import { useAppDispatch } from './useAppStore';
+import { useAsyncAction } from './useAsyncAction';
+import { useStrings } from './useStrings';
+import { updateSettings } from '../store/settings/settingsThunks';
 
 /** Returns a function that stores `changes`, and shows a toast when the write fails. */
 export function useSettingsUpdate(): (changes: Partial<Settings>) => void {

@@ -1,7 +1,7 @@
 import { Image } from 'react-native';
 
-import appIcon from '../../../assets/images/icon.png';
-import { useColors } from '../../hooks/useTheme';
+import appIcon from '../../assets/images/icon.png';
+import { useColors } from '../hooks/useTheme';
 
 const CORNER_RADIUS_RATIO = 0.225;
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Screen, useBottomPadding } from '../../components/ui';
 import { spacing } from '../../theme';
+import { Screen, useBottomPadding } from './Screen';
 
 /** A titled screen whose sections scroll. */
 export function ScrollScreen({ title, children }: PropsWithChildren<{ title: string }>) {

@@ -1,0 +1,4 @@
+/* A browser breaks Korean inside a word unless it is told otherwise. */
+body {
+  word-break: keep-all;
+}
