@@ -5,7 +5,7 @@ import { createAppStorage } from '../services/storage/appStorage';
 import { foregroundChanged, unreadableDataFound } from './app/appSlice';
 import { handleForegroundChange, handleNotificationResponse } from './app/appThunks';
 import { handleBackgroundFixes } from './location/locationUpdates';
-import { connectivityChanged } from './places/placesSlice';
+import { handleConnectivityChange } from './places/areaThunks';
 import { rootReducer } from './rootReducer';
 import { deviceLanguageDetected } from './settings/settingsSlice';
 import { createTaskQueue } from './taskQueue';
@@ -24,12 +24,11 @@ export function createAppStore(services: StoreServices) {
       store.dispatch(unreadableDataFound());
     }),
     runtime: {
-      storedDataLoad: null,
       enqueueWrite: createTaskQueue(),
       enqueueLocationChange: createTaskQueue(),
-      pendingAreaFetches: new Map(),
+      enqueueNotificationChange: createTaskQueue(),
+      pendingDownloads: new Set(),
       isWatchingLocation: false,
-      notifiedPlaceId: null,
     },
   };
 
@@ -50,7 +49,9 @@ export function createAppStore(services: StoreServices) {
   services.lifecycle.onChange(
     (isForeground) => void dispatch(handleForegroundChange(isForeground)),
   );
-  services.connectivity.onChange((isConnected) => dispatch(connectivityChanged(isConnected)));
+  services.connectivity.onChange(
+    (isConnected) => void dispatch(handleConnectivityChange(isConnected)),
+  );
   services.location.setBackgroundHandler((fixes) => dispatch(handleBackgroundFixes(fixes)));
   services.notifications.setResponseHandler((response) =>
     dispatch(handleNotificationResponse(response)),

@@ -20,6 +20,8 @@ export const activeTripSchema = z.object({
   trip: tripSchema,
   /** When the user last had the app open during the trip. */
   resumedAt: z.number(),
+  /** The last card that a notification alerted for, so that none alerts twice. */
+  notifiedPlaceId: z.string().nullable(),
   radar: radarStateSchema,
   distanceM: z.number(),
   distanceByRoute: z.record(z.string(), routeDistanceSchema),
@@ -34,6 +36,7 @@ export function createActiveTrip(trip: Trip): ActiveTrip {
   return {
     trip,
     resumedAt: trip.startedAt,
+    notifiedPlaceId: null,
     radar: createRadarState(trip.routeId, trip.startedAt),
     distanceM: 0,
     distanceByRoute: {},

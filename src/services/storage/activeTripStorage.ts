@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { createRadarState, radarStateSchema } from '../../domain/radar/radarState';
 import {
   activeTripSchema,
   cellIdsByRouteSchema,
@@ -11,16 +14,24 @@ import {
   tripLogSchema,
   type TripLog,
 } from '../../domain/trips/tripLog';
+import type { Clock } from '../interfaces/device';
 import type { DocumentStore } from './documentStore';
 import { listChunkKeys, storageKeys } from './storageKeys';
 
-export function createActiveTripStorage(documents: DocumentStore) {
+/** The radar's state is no part of the stored format: a few fixes rebuild it. */
+const checkpointSchema = activeTripSchema.extend({ radar: z.unknown() });
+
+export function createActiveTripStorage(documents: DocumentStore, clock: Clock) {
   let storedLog = EMPTY_TRIP_LOG;
 
   async function read(): Promise<{ activeTrip: ActiveTrip; log: TripLog } | null> {
     const keys = await documents.listKeys(storageKeys.activeTrip());
-    const activeTrip = (await documents.readAll(keys.sort(), activeTripSchema)).at(-1);
-    if (!activeTrip) return null;
+    const checkpoint = (await documents.readAll(keys.sort(), checkpointSchema)).at(-1);
+    if (!checkpoint) return null;
+    const radar =
+      radarStateSchema.safeParse(checkpoint.radar).data ??
+      createRadarState(checkpoint.trip.routeId, clock.getNow());
+    const activeTrip = { ...checkpoint, radar };
     storedLog =
       (await documents.read(storageKeys.log(activeTrip.trip.id), tripLogSchema)) ?? EMPTY_TRIP_LOG;
     return { activeTrip, log: closeAnnouncements(storedLog, activeTrip.radar.card?.place.placeId) };

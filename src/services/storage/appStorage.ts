@@ -11,17 +11,17 @@ export type AppStorage = ReturnType<typeof createAppStorage>;
 
 /** Everything that the user owns. Every method rejects when a write fails. */
 export function createAppStorage(
-  { keyValueStore, cache, files }: Pick<StoreServices, 'keyValueStore' | 'cache' | 'files'>,
+  { keyValueStore, cache, files, clock }: StoreServices,
   onUnreadable: (key: string) => void,
 ) {
   const documents = createDocumentStore(keyValueStore, cache, onUnreadable);
+  const records = createRecordStorage(documents, files, onUnreadable);
 
   async function removeKeys(keys: readonly string[]): Promise<void> {
-    // AsyncStorage rejects an empty list.
     if (keys.length > 0) await keyValueStore.multiRemove(keys);
   }
 
-  /** Removes the tracks, logs and files whose trip is gone. It reads keys only. */
+  /** Removes the tracks, logs and files that no trip uses. It reads no track. */
   async function removeOrphans(): Promise<void> {
     const keys = await keyValueStore.getAllKeys();
     const keySet = new Set(keys);
@@ -32,15 +32,17 @@ export function createAppStorage(
     for (const fileName of await files.listFileNames()) {
       if (isOrphan([storageKeys.record(getFileTripId(fileName))])) await files.removeFile(fileName);
     }
+    await records.removeUnusedFiles();
   }
 
   /** Owners go before what they own, so that an interrupted clear leaves no half of a trip. */
   async function clear(): Promise<void> {
+    documents.resetUnreadableKeys();
     await removeKeys(await documents.listKeys(storageKeys.activeTrip()));
     await removeKeys(await documents.listKeys(storageKeys.record()));
     await removeOrphans();
-    await cache.clear();
     await removeKeys(await keyValueStore.getAllKeys());
+    await cache.clear();
   }
 
   return {
@@ -61,8 +63,8 @@ export function createAppStorage(
       write: (progress: RouteProgress) =>
         documents.write(storageKeys.progress(progress.routeId), progress),
     },
-    activeTrip: createActiveTripStorage(documents),
-    records: createRecordStorage(documents, files, onUnreadable),
+    activeTrip: createActiveTripStorage(documents, clock),
+    records,
     removeOrphans,
     clear,
   };

@@ -73,5 +73,10 @@ export function createDocumentStore(
     await keyValueStore.multiRemove([getWritableKey(key)]);
   }
 
-  return { read, readAll, write, listKeys, remove };
+  /** Call it before removing unreadable values: a successor is found only through its original. */
+  function resetUnreadableKeys(): void {
+    unreadableKeys.clear();
+  }
+
+  return { read, readAll, write, listKeys, remove, resetUnreadableKeys };
 }

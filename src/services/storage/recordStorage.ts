@@ -34,6 +34,13 @@ export function createRecordStorage(
     await documents.write(storageKeys.record(record.trip.id), record);
   }
 
+  /** Returns the stored record when there is one, because the user may have edited it. */
+  async function writeIfAbsent(record: TripRecord): Promise<TripRecord> {
+    const storedRecord = await documents.read(storageKeys.record(record.trip.id), tripRecordSchema);
+    if (!storedRecord) await write(record);
+    return storedRecord ?? record;
+  }
+
   async function remove(tripId: string): Promise<void> {
     await documents.remove(storageKeys.record(tripId));
   }
@@ -41,6 +48,11 @@ export function createRecordStorage(
   async function readTrack({ trip, trackChunkCount }: TripRecord): Promise<TrackPoint[]> {
     const keys = listChunkKeys(storageKeys.trackChunk, trip.id, trackChunkCount);
     return (await documents.readAll(keys, trackChunkSchema)).flatMap(decodeTrackChunk);
+  }
+
+  /** Call it before a record's files change, so that `removeUnusedFiles` checks that record. */
+  async function markFileChange(tripId: string): Promise<void> {
+    await documents.write(storageKeys.fileChange(tripId), null);
   }
 
   /** Copies a temporary file into the file store, and returns its name there. */
@@ -54,13 +66,34 @@ export function createRecordStorage(
     return fileName;
   }
 
-  async function removeReplacedFiles({ trip, journal }: TripRecord): Promise<void> {
+  async function removeFilesNotInRecord({ trip, journal }: TripRecord): Promise<void> {
     const usedFileNames = [journal?.coverUri, journal?.posterUri];
     for (const fileName of await files.listFileNames()) {
-      const isReplaced = getFileTripId(fileName) === trip.id && !usedFileNames.includes(fileName);
-      if (isReplaced) await files.removeFile(fileName);
+      const isUnused = getFileTripId(fileName) === trip.id && !usedFileNames.includes(fileName);
+      if (isUnused) await files.removeFile(fileName);
     }
   }
 
-  return { listTripIds, read, write, remove, readTrack, importFile, removeReplacedFiles };
+  /** Removes the files that a save replaced, or imported before it failed. */
+  async function removeUnusedFiles(): Promise<void> {
+    const prefix = storageKeys.fileChange();
+    for (const key of await documents.listKeys(prefix)) {
+      const recordKey = storageKeys.record(key.slice(prefix.length));
+      const record = await documents.read(recordKey, tripRecordSchema);
+      if (record) await removeFilesNotInRecord(record);
+      await documents.remove(key);
+    }
+  }
+
+  return {
+    listTripIds,
+    read,
+    write,
+    writeIfAbsent,
+    remove,
+    readTrack,
+    markFileChange,
+    importFile,
+    removeUnusedFiles,
+  };
 }

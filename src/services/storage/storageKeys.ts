@@ -9,6 +9,8 @@ export const storageKeys = {
   progress: (routeId = '') => `progress:${routeId}`,
   activeTrip: (tripId = '') => `activeTrip:${tripId}`,
   record: (tripId = '') => `record:${tripId}`,
+  /** Present while the trip may have files that its record does not name. */
+  fileChange: (tripId = '') => `fileChange:${tripId}`,
   log: (tripId: string) => `log:${tripId}`,
   trackChunk: (tripId: string, chunkIndex: number) => `track:${tripId}:${chunkIndex}`,
   cellChunk: (tripId: string, chunkIndex: number) => `cells:${tripId}:${chunkIndex}`,

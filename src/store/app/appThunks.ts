@@ -2,15 +2,17 @@ import type { NotificationResponse } from '../../services/interfaces/announcemen
 import { logOnFailure } from '../asyncHelpers';
 import { enqueueWrite } from '../enqueueWrite';
 import { refreshPermissions, syncLocationUpdates } from '../location/locationUpdates';
+import { selectPlace } from '../places/placeSelectors';
 import { savePlace } from '../savedPlaces/savedPlaceThunks';
 import { deviceLanguageDetected } from '../settings/settingsSlice';
 import { dismissNotification, notifyCard, stopAnnouncements } from '../trip/announcements';
 import { goToCardPlace } from '../trip/cardThunks';
 import { selectCard } from '../trip/tripSlice';
-import { markTripResumed } from '../trip/tripThunks';
+import { markAppOpen } from '../trip/tripThunks';
 import type { AppThunk } from '../types';
 import { allDataCleared, foregroundChanged, placeToOpenChanged } from './appSlice';
-import { loadStoredData, readStoredData } from './loadStoredData';
+import { loadStoredData } from './loadStoredData';
+import { openStorage } from './openStorage';
 
 /** Runs when the UI mounts, and whenever the app returns to the foreground. */
 export const resumeApp =
@@ -21,20 +23,21 @@ export const resumeApp =
     if (!getState().app.isForeground) return;
     dispatch(deviceLanguageDetected(device.getLanguage()));
     await dispatch(dismissNotification());
-    await dispatch(markTripResumed());
+    await dispatch(markAppOpen());
     await dispatch(refreshPermissions());
   };
 
+const leaveForeground = (): AppThunk => async (dispatch) => {
+  await dispatch(markAppOpen());
+  await Promise.all([dispatch(syncLocationUpdates()), dispatch(notifyCard())]);
+};
+
 export const handleForegroundChange =
   (isForeground: boolean): AppThunk =>
-  async (dispatch, getState) => {
+  (dispatch) => {
     dispatch(foregroundChanged(isForeground));
-    if (isForeground) {
-      await logOnFailure('resumeApp', dispatch(resumeApp()));
-    } else if (getState().app.status === 'ready') {
-      await dispatch(syncLocationUpdates());
-      await dispatch(notifyCard());
-    }
+    const transition = isForeground ? resumeApp() : leaveForeground();
+    return logOnFailure('handleForegroundChange', dispatch(transition));
   };
 
 export const handleNotificationResponse =
@@ -45,31 +48,30 @@ export const handleNotificationResponse =
       dispatch(placeToOpenChanged(placeId));
       return;
     }
+    // The card may have been passed since the press, and the place can still be saved.
+    const place = selectPlace(getState(), placeId);
+    if (place) await dispatch(action === 'save' ? savePlace(place) : goToCardPlace(placeId));
+
     const card = selectCard(getState());
-    if (card?.place.placeId === placeId) {
-      await dispatch(action === 'save' ? savePlace(card.place) : goToCardPlace(placeId));
-    }
-    await dispatch(dismissNotification());
+    if (!card || card.place.placeId === placeId) await dispatch(dismissNotification());
   };
 
-/** After a failure the state shows whatever is still stored. */
-export const clearAllData =
-  (): AppThunk =>
-  async (dispatch, _getState, { storage, photoCache }) => {
+const clearStorage = (): AppThunk =>
+  enqueueWrite(async (dispatch, _getState, { storage, photoCache }) => {
     try {
-      await dispatch(
-        enqueueWrite(async () => {
-          try {
-            await photoCache.clear();
-            await storage.clear();
-            dispatch(allDataCleared());
-          } finally {
-            await dispatch(readStoredData());
-          }
-        }),
-      );
+      await storage.clear();
+      await photoCache.clear();
     } finally {
-      await dispatch(stopAnnouncements());
-      await dispatch(syncLocationUpdates());
+      dispatch(allDataCleared());
+      await dispatch(openStorage());
     }
-  };
+  });
+
+/** After a failure the state shows whatever is still stored. */
+export const clearAllData = (): AppThunk => async (dispatch) => {
+  try {
+    await dispatch(clearStorage());
+  } finally {
+    await Promise.all([dispatch(stopAnnouncements()), dispatch(syncLocationUpdates())]);
+  }
+};

@@ -1,11 +1,13 @@
 import type { LocationFix } from '../../domain/radar/types';
-import { SECOND_MS } from '../../domain/time/koreanTime';
+import { SECOND_MS, type EpochMs } from '../../domain/time/koreanTime';
+import { isTripForgotten } from '../../domain/trips/activeTrip';
 import type { PermissionKind } from '../../services/interfaces/permissions';
 import { logOnFailure, waitForOutcome } from '../asyncHelpers';
+import { waitForDownloads } from '../places/areaThunks';
 import { selectStrings } from '../settings/settingsSlice';
+import { dismissNotification } from '../trip/announcements';
 import { processLocationBatch } from '../trip/processLocationBatch';
-import { selectIsRadarRunning } from '../trip/tripSlice';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import {
   permissionsRead,
   positionReceived,
@@ -16,11 +18,16 @@ import {
 /** Android ends a background job after 15 seconds, and runs no timer outside a job. */
 const BACKGROUND_JOB_BUDGET_MS = 13 * SECOND_MS;
 
+/** False for a forgotten trip, which stays active but uses no location until the app is opened. */
+function selectIsRadarRunning({ app, trip: { active } }: RootState, now: EpochMs): boolean {
+  return active?.trip.state === 'active' && (app.isForeground || !isTripForgotten(active, now));
+}
+
 const handleForegroundFix =
   (fix: LocationFix): AppThunk =>
   async (dispatch, getState) => {
     if (getState().location.subscriberCount > 0) dispatch(positionReceived(fix));
-    await dispatch(processLocationBatch([fix]));
+    await logOnFailure('processLocationBatch', dispatch(processLocationBatch([fix])));
   };
 
 const syncWatcher =
@@ -79,11 +86,14 @@ export const requestPermission =
 /** The body of the background task. It keeps the job alive for the speech and for area requests. */
 export const handleBackgroundFixes =
   (fixes: LocationFix[]): AppThunk =>
-  async (dispatch, getState, { clock, runtime }) => {
+  async (dispatch, getState, { clock }) => {
     async function runJob() {
       await dispatch(processLocationBatch(fixes));
-      if (!selectIsRadarRunning(getState(), clock.getNow())) await dispatch(syncLocationUpdates());
-      await Promise.allSettled(runtime.pendingAreaFetches.values());
+      if (selectIsRadarRunning(getState(), clock.getNow())) {
+        await dispatch(waitForDownloads());
+      } else {
+        await Promise.all([dispatch(syncLocationUpdates()), dispatch(dismissNotification())]);
+      }
     }
     await waitForOutcome(logOnFailure('handleBackgroundFixes', runJob()), BACKGROUND_JOB_BUDGET_MS);
   };

@@ -2,29 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { GridKey } from '../../domain/geo/grid';
 import type { Place } from '../../domain/places/place';
-import type { SunTimes } from '../../domain/sun/sunTimes';
-import { MINUTE_MS, SECOND_MS, type EpochMs } from '../../domain/time/koreanTime';
+import type { EpochMs } from '../../domain/time/koreanTime';
 import { allDataCleared } from '../app/appSlice';
+import { createArea, type Area, type CachedArea } from './area';
 
 /** Older areas leave memory and stay in the cache, so a fix costs the same however far the drive. */
 const MAX_AREAS_IN_MEMORY = 48;
-const FIRST_RETRY_DELAY_MS = 15 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
-
-export interface Area {
-  places: Place[];
-  /** Null while the area has never been fetched. */
-  fetchedAt: EpochMs | null;
-  sunTimes: SunTimes | null;
-  /** Failures and timeouts since the last answer. */
-  failureCount: number;
-  /** No place request starts before this time. */
-  retryAt: EpochMs;
-  /** No sun request starts before this time. */
-  sunRetryAt: EpochMs;
-}
-
-export type CachedArea = Pick<Area, 'places' | 'fetchedAt' | 'sunTimes'>;
 
 interface PlacesState {
   /** In the order restored. */
@@ -32,19 +15,40 @@ interface PlacesState {
   isConnected: boolean;
   /** The "sought together" places of the detail screens opened so far, by placeId. */
   relatedPlaces: Record<string, Place>;
+  /** Rises with each "clear all data", so that the answer to an earlier request is discarded. */
+  clearCount: number;
 }
 
-const initialState: PlacesState = { areas: {}, isConnected: true, relatedPlaces: {} };
+interface RestoredAreas {
+  cachedAreas: Record<GridKey, CachedArea>;
+  /** These are never evicted to make room. */
+  usedGridKeys: readonly GridKey[];
+}
+
+const initialState: PlacesState = {
+  areas: {},
+  isConnected: true,
+  relatedPlaces: {},
+  clearCount: 0,
+};
 
 export const placesSlice = createSlice({
   name: 'places',
   initialState,
   reducers: {
-    areasRestored(state, { payload }: PayloadAction<Record<GridKey, CachedArea>>) {
-      for (const [gridKey, cachedArea] of Object.entries(payload)) {
-        state.areas[gridKey] ??= { ...cachedArea, failureCount: 0, retryAt: 0, sunRetryAt: 0 };
+    areasRestored(state, { payload: { cachedAreas, usedGridKeys } }: PayloadAction<RestoredAreas>) {
+      for (const [gridKey, cachedArea] of Object.entries(cachedAreas)) {
+        state.areas[gridKey] ??= createArea(cachedArea);
       }
-      state.areas = Object.fromEntries(Object.entries(state.areas).slice(-MAX_AREAS_IN_MEMORY));
+      const entries = Object.entries(state.areas);
+      const unusedEntries = entries.filter(
+        ([gridKey, area]) => !area.isLoading && !usedGridKeys.includes(gridKey),
+      );
+      const evictedEntries = unusedEntries.slice(
+        0,
+        Math.max(entries.length - MAX_AREAS_IN_MEMORY, 0),
+      );
+      state.areas = Object.fromEntries(entries.filter((entry) => !evictedEntries.includes(entry)));
     },
     areaChanged(
       state,
@@ -59,13 +63,16 @@ export const placesSlice = createSlice({
     ) {
       const area = state.areas[gridKey];
       if (!area) return;
-      area.retryAt =
-        at + Math.min(FIRST_RETRY_DELAY_MS * 2 ** area.failureCount, MAX_RETRY_DELAY_MS);
+      area.isLoading = false;
+      area.failedAt = at;
       area.failureCount += 1;
     },
     connectivityChanged(state, { payload: isConnected }: PayloadAction<boolean>) {
       if (isConnected && !state.isConnected) {
-        for (const area of Object.values(state.areas)) area.retryAt = 0;
+        for (const area of Object.values(state.areas)) {
+          area.failedAt = null;
+          area.sunRequestedAt = null;
+        }
       }
       state.isConnected = isConnected;
     },
@@ -74,7 +81,11 @@ export const placesSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(allDataCleared, ({ isConnected }) => ({ ...initialState, isConnected }));
+    builder.addCase(allDataCleared, ({ isConnected, clearCount }) => ({
+      ...initialState,
+      isConnected,
+      clearCount: clearCount + 1,
+    }));
   },
 });
 

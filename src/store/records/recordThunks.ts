@@ -3,6 +3,7 @@ import type { TripRecord } from '../../domain/trips/tripRecord';
 import { logOnFailure } from '../asyncHelpers';
 import { enqueueWrite } from '../enqueueWrite';
 import { archiveEndedTrip } from '../trip/archiveEndedTrip';
+import { selectTrip } from '../trip/tripSlice';
 import type { AppThunk } from '../types';
 import { recordRemoved, recordsRead, recordStored, selectRecord } from './recordsSlice';
 
@@ -45,14 +46,12 @@ export interface JournalDraft {
 }
 
 /** New files get new names and the record is written last, so a failure leaves the old record whole. */
-export const saveJournal = (tripId: string, draft: JournalDraft): AppThunk =>
-  enqueueWrite(async (dispatch, getState, { storage, clock, device }) => {
-    const record = selectRecord(getState(), tripId);
-    if (!record) throw new Error(`No record is loaded for tripId "${tripId}"`);
-
+const storeJournal =
+  (record: TripRecord, { title, notes, coverSourceUri, posterSourceUri }: JournalDraft): AppThunk =>
+  async (dispatch, _getState, { storage, clock, device }) => {
+    const tripId = record.trip.id;
     const importFile = (sourceUri: string, extension: string) =>
       storage.records.importFile(tripId, sourceUri, `${device.createUuid()}.${extension}`);
-    const { title, notes, coverSourceUri, posterSourceUri } = draft;
     const now = clock.getNow();
     const journal = {
       coverUri: null,
@@ -63,6 +62,8 @@ export const saveJournal = (tripId: string, draft: JournalDraft): AppThunk =>
       notes,
       updatedAt: now,
     };
+    if (coverSourceUri !== undefined || posterSourceUri)
+      await storage.records.markFileChange(tripId);
     if (coverSourceUri === null) journal.coverUri = null;
     if (coverSourceUri) journal.coverUri = await importFile(coverSourceUri, 'jpg');
     if (posterSourceUri) journal.posterUri = await importFile(posterSourceUri, 'png');
@@ -74,14 +75,28 @@ export const saveJournal = (tripId: string, draft: JournalDraft): AppThunk =>
     };
     await storage.records.write(savedRecord);
     dispatch(recordStored(savedRecord));
-    await logOnFailure('removeReplacedFiles', storage.records.removeReplacedFiles(savedRecord));
+  };
+
+export const saveJournal = (tripId: string, draft: JournalDraft): AppThunk =>
+  enqueueWrite(async (dispatch, getState, { storage }) => {
+    await dispatch(loadRecord(tripId));
+    const record = selectRecord(getState(), tripId);
+    if (!record) throw new Error(`No readable record has tripId "${tripId}"`);
+    try {
+      await dispatch(storeJournal(record, draft));
+    } finally {
+      await logOnFailure('removeUnusedFiles', storage.records.removeUnusedFiles());
+    }
   });
 
-/** Removes the record, its track and its files, and keeps the route progress. */
+/**
+ * Removes the record, its track and its files, and keeps the route progress. After a
+ * rejection the record may be gone already; a retry or the next launch removes the rest.
+ */
 export const deleteRecord = (tripId: string): AppThunk =>
-  enqueueWrite(async (dispatch, _getState, { storage }) => {
-    // An unfinished archive would write its record again at the next launch.
-    await dispatch(archiveEndedTrip());
+  enqueueWrite(async (dispatch, getState, { storage }) => {
+    // An unfinished archive would write the record again at the next launch.
+    if (selectTrip(getState())?.id === tripId) await dispatch(archiveEndedTrip());
     await storage.records.remove(tripId);
     dispatch(recordRemoved(tripId));
     await storage.removeOrphans();

@@ -4,9 +4,11 @@ import type { Card } from '../../domain/radar/card';
 import { STRINGS_BY_LANGUAGE, type Strings } from '../../i18n';
 import type { SpeechSegment } from '../../services/interfaces/announcements';
 import { logOnFailure } from '../asyncHelpers';
+import { enqueueWrite } from '../enqueueWrite';
 import { selectPermissions } from '../location/locationSlice';
 import { selectLanguage, selectSettings, selectStrings } from '../settings/settingsSlice';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
+import { checkpointTrip } from './checkpoint';
 import { selectCard, selectTrip } from './tripSlice';
 
 const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -42,49 +44,68 @@ const speakCard =
     );
   };
 
-/** Shows the card as a notification while the radar runs in the background. It alerts once a card. */
-export const notifyCard =
-  (): AppThunk =>
-  async (_dispatch, getState, { notifications, runtime }) => {
-    const state = getState();
-    const card = selectCard(state);
-    const permissions = selectPermissions(state);
-    const canNotify =
-      permissions.notifications === 'granted' && permissions.backgroundLocation === 'granted';
-    if (!card || card.isGoing || state.app.isForeground || !canNotify) return;
+/** The card is a notification only while the radar runs in the background. */
+function selectBackgroundCard(state: RootState): Card | null {
+  const card = selectCard(state);
+  const { notifications, backgroundLocation } = selectPermissions(state);
+  const isPermitted = notifications === 'granted' && backgroundLocation === 'granted';
+  return isPermitted && !state.app.isForeground && !card?.isGoing ? card : null;
+}
 
-    const { placeId, name } = card.place;
-    if (runtime.notifiedPlaceId === placeId) return;
-    runtime.notifiedPlaceId = placeId;
-    const strings = selectStrings(state);
-    const notification = {
-      placeId,
-      title: getPlaceName(name, selectLanguage(state)),
-      body: describeCard(card, strings),
-      saveLabel: strings.common.save,
-      goingLabel: strings.place.going,
-      channelName: strings.voice.channelName,
-    };
-    await logOnFailure('notifications.show', notifications.show(notification));
-  };
+/** Resolves to the placeId of the card to notify, or to null when there is none or it has alerted. */
+const markCardNotified = (): AppThunk<string | null> =>
+  enqueueWrite(async (dispatch, getState) => {
+    const { active, log } = getState().trip;
+    const placeId = selectBackgroundCard(getState())?.place.placeId;
+    if (!active || !placeId || placeId === active.notifiedPlaceId) return null;
+    await dispatch(checkpointTrip({ ...active, notifiedPlaceId: placeId }, log));
+    return placeId;
+  });
 
+const showNotification =
+  (placeId: string): AppThunk =>
+  (_dispatch, getState, { notifications, runtime }) =>
+    runtime.enqueueNotificationChange(async () => {
+      const state = getState();
+      const card = selectBackgroundCard(state);
+      if (card?.place.placeId !== placeId) return;
+      const strings = selectStrings(state);
+      await notifications.show({
+        placeId,
+        title: getPlaceName(card.place.name, selectLanguage(state)),
+        body: describeCard(card, strings),
+        saveLabel: strings.common.save,
+        goingLabel: strings.place.going,
+        channelName: strings.voice.channelName,
+      });
+    });
+
+/** Alerts once a card, across relaunches too. */
+export const notifyCard = (): AppThunk => async (dispatch) => {
+  const placeId = await dispatch(markCardNotified());
+  if (placeId) await logOnFailure('notifications.show', dispatch(showNotification(placeId)));
+};
+
+/** Waits for a notification that is being shown, which would otherwise outlast the dismissal. */
 export const dismissNotification =
   (): AppThunk =>
-  (_dispatch, _getState, { notifications }) =>
-    logOnFailure('notifications.dismiss', notifications.dismiss());
+  (_dispatch, _getState, { notifications, runtime }) =>
+    runtime.enqueueNotificationChange(() =>
+      logOnFailure('notifications.dismiss', notifications.dismiss()),
+    );
 
 /** `card` is the new card, or null when the last one was passed. */
 export const announceCardChange =
   (card: Card | null): AppThunk =>
   async (dispatch) => {
-    await dispatch(dismissNotification());
+    const dismissal = dispatch(dismissNotification());
     if (card) await Promise.all([dispatch(notifyCard()), dispatch(speakCard(card))]);
+    await dismissal;
   };
 
 export const stopAnnouncements =
   (): AppThunk =>
-  async (dispatch, _getState, { speech, runtime }) => {
-    runtime.notifiedPlaceId = null;
+  async (dispatch, _getState, { speech }) => {
     await Promise.all([
       logOnFailure('speech.stop', speech.stop()),
       dispatch(dismissNotification()),

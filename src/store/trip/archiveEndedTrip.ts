@@ -38,10 +38,7 @@ export const archiveEndedTrip =
     const { active: endedTrip, log } = getState().trip;
     if (endedTrip?.trip.state !== 'ended') return;
     await dispatch(addTripProgress(endedTrip));
-    // An interrupted run may have stored the record, and the user may have edited it since.
-    const record =
-      (await storage.records.read(endedTrip.trip.id)) ?? createTripRecord(endedTrip, log);
-    await storage.records.write(record);
+    const record = await storage.records.writeIfAbsent(createTripRecord(endedTrip, log));
     await storage.activeTrip.remove(endedTrip.trip.id);
     dispatch(recordStored(record));
     dispatch(tripArchived());

@@ -1,8 +1,8 @@
 import type { ActiveTrip } from '../../domain/trips/activeTrip';
 import { POINTS_PER_CHUNK } from '../../domain/trips/trackChunk';
+import type { TripLog } from '../../domain/trips/tripLog';
 import type { AppThunk } from '../types';
 import { checkpointFailureChanged, tripUpdated } from './tripSlice';
-import type { TripLog } from '../../domain/trips/tripLog';
 
 /**
  * Applies a change to the active trip and stores it. When the write fails the drive goes on in
@@ -24,6 +24,7 @@ export const checkpointTrip =
     } catch {
       isFailing = true;
     }
-    if (isFailing !== getState().trip.isCheckpointFailing)
+    if (isFailing !== getState().trip.isCheckpointFailing) {
       dispatch(checkpointFailureChanged(isFailing));
+    }
   };

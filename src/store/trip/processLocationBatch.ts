@@ -1,10 +1,11 @@
 import { getBoundsAround } from '../../domain/geo/distance';
 import { listGridKeys } from '../../domain/geo/grid';
 import { advanceRadar } from '../../domain/radar/advanceRadar';
+import { isParked } from '../../domain/radar/motion';
 import type { LocationFix, RadarContext } from '../../domain/radar/types';
-import { applyEventToTrip } from '../../domain/trips/activeTrip';
-import { applyEventToLog } from '../../domain/trips/tripLog';
-import { loadStoredData } from '../app/loadStoredData';
+import { MINUTE_MS, type EpochMs } from '../../domain/time/koreanTime';
+import { applyEventToTrip, type ActiveTrip } from '../../domain/trips/activeTrip';
+import { applyEventToLog, type TripLog } from '../../domain/trips/tripLog';
 import { enqueueWrite } from '../enqueueWrite';
 import { fetchStaleAreas, restoreAreas } from '../places/areaThunks';
 import { selectAreaPlaces, selectSunset } from '../places/placeSelectors';
@@ -12,7 +13,7 @@ import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk, RootState, ThunkContext } from '../types';
 import { announceCardChange } from './announcements';
 import { checkpointTrip } from './checkpoint';
-import { selectAnnouncedPlaceIds, selectCard } from './tripSlice';
+import { selectAnnouncedPlaceIds, selectCard, selectRadar, tripUpdated } from './tripSlice';
 
 /** Cached areas this near are in memory before the radar knows which way the car is heading. */
 const RESTORE_RADIUS_M = 10_000;
@@ -28,6 +29,22 @@ function createRadarContext(state: RootState, { roadNetwork, clock }: ThunkConte
     getSunset: (coordinate, at) => selectSunset(state, coordinate, at),
     isAnnounced: (placeId) => announcedPlaceIds.has(placeId),
   };
+}
+
+const getEpochMinute = (at: EpochMs) => Math.floor(at / MINUTE_MS);
+
+/** A dropped fix changes nothing, and a parked car's position is stored once a minute. */
+function isCheckpointDue(
+  { trip: previous }: RootState,
+  { radar, openTrackChunk }: ActiveTrip,
+  log: TripLog,
+  fixAt: EpochMs,
+): boolean {
+  if (previous.isCheckpointFailing || log !== previous.log) return true;
+  if (openTrackChunk !== previous.active?.openTrackChunk) return true;
+  if (radar === previous.active.radar) return false;
+  const previousFixAt = previous.active.radar.position?.at ?? 0;
+  return !isParked(radar, fixAt) || getEpochMinute(fixAt) !== getEpochMinute(previousFixAt);
 }
 
 /** `fixes` are oldest first. */
@@ -53,7 +70,11 @@ const recordFixes =
         log = applyEventToLog(log, event);
       }
     }
-    await dispatch(checkpointTrip(activeTrip, log));
+    if (isCheckpointDue(getState(), activeTrip, log, newestFix.at)) {
+      await dispatch(checkpointTrip(activeTrip, log));
+    } else if (activeTrip.radar !== selectRadar(getState())) {
+      dispatch(tripUpdated({ activeTrip, log }));
+    }
     void dispatch(fetchStaleAreas(activeTrip.radar.gridKeys));
   };
 
@@ -64,7 +85,6 @@ const recordFixes =
 export const processLocationBatch =
   (fixes: readonly LocationFix[]): AppThunk =>
   async (dispatch, getState) => {
-    await dispatch(loadStoredData());
     const { previousCard, card } = await dispatch(
       enqueueWrite(async () => {
         const previousCard = selectCard(getState());
@@ -72,8 +92,9 @@ export const processLocationBatch =
         return { previousCard, card: selectCard(getState()) };
       }),
     );
-    if (card?.place.placeId !== previousCard?.place.placeId)
+    if (card?.place.placeId !== previousCard?.place.placeId) {
       await dispatch(announceCardChange(card));
+    }
   };
 
 /** Oldest first, with one fix for each timestamp. */

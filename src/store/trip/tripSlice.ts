@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { EpochMs } from '../../domain/time/koreanTime';
-import { isTripForgotten, type ActiveTrip } from '../../domain/trips/activeTrip';
+import type { GridKey } from '../../domain/geo/grid';
+import type { ActiveTrip } from '../../domain/trips/activeTrip';
 import { EMPTY_TRIP_LOG, type TripLog } from '../../domain/trips/tripLog';
 import { storedDataLoaded } from '../app/appSlice';
 
@@ -12,6 +12,8 @@ interface TripState {
   /** The last checkpoint failed, so the newest part of the trip is in memory only. */
   isCheckpointFailing: boolean;
 }
+
+const NO_GRID_KEYS: GridKey[] = [];
 
 const initialState: TripState = { active: null, log: EMPTY_TRIP_LOG, isCheckpointFailing: false };
 
@@ -36,23 +38,16 @@ export const tripSlice = createSlice({
   selectors: {
     selectTrip: (state) => state.active?.trip ?? null,
     selectRadar: (state) => state.active?.radar ?? null,
+    selectRadarGridKeys: (state) => state.active?.radar.gridKeys ?? NO_GRID_KEYS,
     selectCard: (state) => state.active?.radar.card ?? null,
     selectAnnouncedPlaceIds: createSelector(
       (state: TripState) => state.log.announcements,
       (announcements) => new Set(announcements.map(({ placeId }) => placeId)),
     ),
-    /** False for a forgotten trip, which stays active but uses no location. */
-    selectIsRadarRunning: ({ active }, now: EpochMs) =>
-      active?.trip.state === 'active' && !isTripForgotten(active, now),
   },
 });
 
 export const { tripUpdated, checkpointFailureChanged, tripArchived } = tripSlice.actions;
 
-export const {
-  selectTrip,
-  selectRadar,
-  selectCard,
-  selectAnnouncedPlaceIds,
-  selectIsRadarRunning,
-} = tripSlice.selectors;
+export const { selectTrip, selectRadar, selectRadarGridKeys, selectCard, selectAnnouncedPlaceIds } =
+  tripSlice.selectors;

@@ -1,3 +1,4 @@
+import { clearCard } from '../../domain/radar/cardActions';
 import { createActiveTrip, type ActiveTrip } from '../../domain/trips/activeTrip';
 import { createTripId, type Trip } from '../../domain/trips/trip';
 import { EMPTY_TRIP_LOG } from '../../domain/trips/tripLog';
@@ -10,8 +11,9 @@ import { archiveEndedTrip } from './archiveEndedTrip';
 import { checkpointTrip } from './checkpoint';
 import { selectTrip, tripUpdated } from './tripSlice';
 
-/** Rejects when the write fails, or when another trip is active. */
-export const startTrip = (choice: Pick<Trip, 'routeId' | 'direction' | 'voiceOn'>): AppThunk =>
+type TripChoice = Pick<Trip, 'routeId' | 'direction' | 'voiceOn'>;
+
+const storeNewTrip = (choice: TripChoice): AppThunk =>
   enqueueWrite(async (dispatch, getState, { storage, clock, device }) => {
     await dispatch(archiveEndedTrip());
     const otherTrip = selectTrip(getState());
@@ -28,26 +30,40 @@ export const startTrip = (choice: Pick<Trip, 'routeId' | 'direction' | 'voiceOn'
     });
     await storage.activeTrip.write(activeTrip, EMPTY_TRIP_LOG);
     dispatch(tripUpdated({ activeTrip, log: EMPTY_TRIP_LOG }));
-    await dispatch(syncLocationUpdates());
   });
 
-/** Turns the active trip into an unsaved record. After a rejection, dispatch it again. */
-export const endTrip = (): AppThunk =>
+/** Rejects when the write fails, or when another trip is active. */
+export const startTrip =
+  (choice: TripChoice): AppThunk =>
+  async (dispatch) => {
+    await dispatch(storeNewTrip(choice));
+    await dispatch(syncLocationUpdates());
+  };
+
+const storeEndedTrip = (): AppThunk =>
   enqueueWrite(async (dispatch, getState, { storage, clock }) => {
     const { active, log } = getState().trip;
     if (active?.trip.state === 'active') {
       const endedTrip: ActiveTrip = {
         ...(await storage.activeTrip.sealChunks(active)),
         trip: { ...active.trip, state: 'ended', endedAt: clock.getNow() },
-        radar: { ...active.radar, card: null },
+        radar: clearCard(active.radar),
       };
       await storage.activeTrip.write(endedTrip, log);
       dispatch(tripUpdated({ activeTrip: endedTrip, log }));
-      await Promise.all([dispatch(stopAnnouncements()), dispatch(syncLocationUpdates())]);
     }
     await dispatch(archiveEndedTrip());
     await logOnFailure('removeOrphans', storage.removeOrphans());
   });
+
+/** Turns the active trip into an unsaved record. After a rejection, dispatch it again. */
+export const endTrip = (): AppThunk => async (dispatch) => {
+  try {
+    await dispatch(storeEndedTrip());
+  } finally {
+    await Promise.all([dispatch(stopAnnouncements()), dispatch(syncLocationUpdates())]);
+  }
+};
 
 export const setTripVoice = (voiceOn: boolean): AppThunk =>
   enqueueWrite(async (dispatch, getState) => {
@@ -57,8 +73,8 @@ export const setTripVoice = (voiceOn: boolean): AppThunk =>
     if (!voiceOn) await dispatch(stopAnnouncements());
   });
 
-/** Opening the app restarts the six hours after which a forgotten trip stops using location. */
-export const markTripResumed = (): AppThunk =>
+/** Restarts the six hours after which a forgotten trip stops using location. */
+export const markAppOpen = (): AppThunk =>
   enqueueWrite(async (dispatch, getState, { clock }) => {
     const { active, log } = getState().trip;
     if (active) await dispatch(checkpointTrip({ ...active, resumedAt: clock.getNow() }, log));
