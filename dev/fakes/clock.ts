@@ -1,7 +1,7 @@
 import type { EpochMs } from '../../src/domain/time/koreanTime';
 import type { Clock } from '../../src/services/interfaces/device';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   setNow(now: EpochMs): void;
 }
 

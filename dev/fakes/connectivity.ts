@@ -1,6 +1,6 @@
 import type { Connectivity } from '../../src/services/interfaces/device';
 
-export interface FakeConnectivity extends Connectivity {
+interface FakeConnectivity extends Connectivity {
   /** Notifies the listeners when the value changes. The data sources have a `mode` of their own. */
   setConnected(isConnected: boolean): void;
 }

@@ -1,7 +1,7 @@
 import type { Language } from '../../src/domain/language';
 import type { DeviceService, HapticPattern } from '../../src/services/interfaces/device';
 
-export interface FakeDeviceService extends DeviceService {
+interface FakeDeviceService extends DeviceService {
   language: Language;
   haptics: HapticPattern[];
   isKeptAwake: boolean;

@@ -1,6 +1,6 @@
 import type { AppLifecycle } from '../../src/services/interfaces/device';
 
-export interface FakeLifecycle extends AppLifecycle {
+interface FakeLifecycle extends AppLifecycle {
   /** Notifies the listeners when the value changes. */
   setForeground(isForeground: boolean): void;
 }

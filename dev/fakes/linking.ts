@@ -1,6 +1,6 @@
 import type { LinkingService } from '../../src/services/interfaces/device';
 
-export interface FakeLinkingService extends LinkingService {
+interface FakeLinkingService extends LinkingService {
   /** The URL schemes that have a handler, without the colon, such as "https" or "nmap". */
   supportedSchemes: string[];
   openedUrls: string[];

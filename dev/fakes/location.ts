@@ -1,7 +1,7 @@
 import type { LocationFix } from '../../src/domain/radar/types';
 import type { BackgroundNotice, LocationService } from '../../src/services/interfaces/location';
 
-export interface FakeLocationService extends LocationService {
+interface FakeLocationService extends LocationService {
   readonly isWatching: boolean;
   readonly isBackgroundRunning: boolean;
   /** The notice of the running background updates. */

@@ -4,7 +4,7 @@ import type {
   NotificationService,
 } from '../../src/services/interfaces/announcements';
 
-export interface FakeNotificationService extends NotificationService {
+interface FakeNotificationService extends NotificationService {
   /** The notification that is on display. */
   current: CardNotification | null;
   shown: CardNotification[];

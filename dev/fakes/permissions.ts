@@ -5,7 +5,7 @@ import type {
   PermissionStatus,
 } from '../../src/services/interfaces/permissions';
 
-export interface FakePermissionService extends PermissionService {
+interface FakePermissionService extends PermissionService {
   state: PermissionState;
   /** The status that a request for each kind results in. */
   answers: Record<PermissionKind, PermissionStatus>;

@@ -1,6 +1,6 @@
 import type { PhotoCache } from '../../src/services/interfaces/dataSources';
 
-export interface FakePhotoCache extends PhotoCache {
+interface FakePhotoCache extends PhotoCache {
   /** Every URL prefetched since the last `clear`, in order. */
   prefetchedUrls: string[];
 }

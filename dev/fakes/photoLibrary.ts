@@ -1,6 +1,6 @@
 import type { PhotoLibrary } from '../../src/services/interfaces/photos';
 
-export interface FakePhotoLibrary extends PhotoLibrary {
+interface FakePhotoLibrary extends PhotoLibrary {
   /** The result of `pickPhoto`: a URI, null for a cancelled pick, or an error to reject with. */
   pickResult: string | null | Error;
   /** The result of `savePhoto`, or an error to reject with. */

@@ -4,7 +4,7 @@ import type { EpochMs } from '../../src/domain/time/koreanTime';
 import type { PlaceSource } from '../../src/services/interfaces/dataSources';
 import { type NetworkMode, sendReply } from './networkMode';
 
-export interface FakePlaceSource extends PlaceSource {
+interface FakePlaceSource extends PlaceSource {
   /** `fetchArea` answers with those that lie in the requested cell. */
   places: readonly Place[];
   mode: NetworkMode;

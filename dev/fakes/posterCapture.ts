@@ -1,6 +1,6 @@
 import type { PosterCapture } from '../../src/services/interfaces/photos';
 
-export interface FakePosterCapture extends PosterCapture {
+interface FakePosterCapture extends PosterCapture {
   captures: { uri: string; width: number; height: number }[];
   /** While true, `capture` rejects. */
   isFailing: boolean;

@@ -1,6 +1,6 @@
 import type { SpeechSegment, SpeechService } from '../../src/services/interfaces/announcements';
 
-export interface FakeSpeechService extends SpeechService {
+interface FakeSpeechService extends SpeechService {
   /** `text` is the segments' text joined with spaces. */
   utterances: { segments: readonly SpeechSegment[]; text: string; volume: number }[];
   stopCount: number;

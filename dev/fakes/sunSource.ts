@@ -3,7 +3,7 @@ import { getKoreanMidnight, type KoreanDate } from '../../src/domain/time/korean
 import type { SunSource } from '../../src/services/interfaces/dataSources';
 import { type NetworkMode, sendReply } from './networkMode';
 
-export interface FakeSunSource extends SunSource {
+interface FakeSunSource extends SunSource {
   /** `HH:mm` in Korean time, on every date and in every cell. */
   sunriseTime: string;
   sunsetTime: string;

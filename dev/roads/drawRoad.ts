@@ -15,7 +15,7 @@ const BENDS = [
 ];
 
 /** Two consecutive towns of a route, with the towns on either side of them. */
-export interface TownLink {
+interface TownLink {
   previous: Position;
   from: Position;
   to: Position;

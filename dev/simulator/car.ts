@@ -28,7 +28,7 @@ export const carSchema = z.object({
   isTurnRequested: z.boolean(),
 });
 
-export type Lane = z.infer<typeof laneSchema>;
+type Lane = z.infer<typeof laneSchema>;
 
 export type Car = z.infer<typeof carSchema>;
 

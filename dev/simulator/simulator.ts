@@ -12,8 +12,6 @@ import { joinRoute } from './joinRoute';
 export const FIX_INTERVAL_MS = 5 * SECOND_MS;
 const FIX_ACCURACY_M = 5;
 
-export type Simulator = ReturnType<typeof createSimulator>;
-
 /** Moves the car and the clock in `store`. Both stand still while `isDriving` is false. */
 export function createSimulator(
   network: RoadNetwork,

@@ -5,11 +5,6 @@ declare module '*/generated/roadNetwork.json' {
   export default data;
 }
 
-declare module '*/generated/sampleNetwork.json' {
-  const data: import('../domain/roads/types').RoadNetworkData;
-  export default data;
-}
-
 declare module '*/generated/previewNetwork.json' {
   const data: import('../domain/roads/types').RoadNetworkData;
   export default data;

@@ -1,3 +1,4 @@
+import { isMarketDay } from '../places/marketDays';
 import type { Place } from '../places/place';
 import {
   type EpochMs,
@@ -21,7 +22,7 @@ import { MINUTES_PER_DAY, type Schedule } from './schedule';
 
 export type { OpeningPeriod };
 
-export type OpeningStatus = 'open' | 'closed' | 'unknown';
+type OpeningStatus = 'open' | 'closed' | 'unknown';
 
 type OpeningFields = Pick<Place, 'source' | 'openInfo' | 'closedInfo' | 'marketDays'>;
 
@@ -107,8 +108,7 @@ function getPlaceHours(place: OpeningFields, day: CalendarDay, hoursKind: HoursK
     return { certain: [], possible: intersectPeriods(hours.possible, DEFAULT_MARKET_HOURS) };
   }
   // Between market days, only some markets have permanent stalls.
-  const isMarketDay = marketDays.some((marketDay) => marketDay % 10 === day.dayOfMonth % 10);
-  return isMarketDay ? hours : { ...hours, certain: [] };
+  return isMarketDay(marketDays, day.dayOfMonth) ? hours : { ...hours, certain: [] };
 }
 
 function hasClockHours({ hoursRules }: Schedule): boolean {

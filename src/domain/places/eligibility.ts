@@ -6,6 +6,7 @@ import {
   getKoreanMidnight,
   MINUTE_MS,
 } from '../time/koreanTime';
+import { isMarketDay } from './marketDays';
 import { type Category, getCategory, type Place, type Reason } from './place';
 
 const SUNSET_WINDOW_MS = 40 * MINUTE_MS;
@@ -18,7 +19,7 @@ export function isTimeLimited(place: Place): boolean {
 /** Returns why `place` is only possible for someone who arrives at `at`, if it is. */
 export function getReason(place: Place, at: EpochMs, sunset: EpochMs): Reason | null {
   if (place.source === 'festival') return getFestivalReason(place, at);
-  if (isPeriodicMarket(place)) return isMarketDay(place, at) ? { kind: 'marketDay' } : null;
+  if (isPeriodicMarket(place)) return getMarketReason(place, at);
   if (hasSunsetView(place) && sunset - SUNSET_WINDOW_MS <= at && at <= sunset) {
     return { kind: 'sunset', minutesToSunset: getMinutesToSunset(at, sunset) };
   }
@@ -56,9 +57,9 @@ function isPeriodicMarket({ source, marketDays }: Place): boolean {
   return source === 'market' && marketDays !== undefined && marketDays.length > 0;
 }
 
-function isMarketDay({ marketDays = [] }: Place, at: EpochMs): boolean {
-  const lastDigit = Number(getKoreanDate(at).slice(-1));
-  return marketDays.some((day) => day % 10 === lastDigit);
+function getMarketReason({ marketDays = [] }: Place, at: EpochMs): Reason | null {
+  const dayOfMonth = Number(getKoreanDate(at).slice(-2));
+  return isMarketDay(marketDays, dayOfMonth) ? { kind: 'marketDay' } : null;
 }
 
 function getFestivalReason({ festivalStart, festivalEnd }: Place, at: EpochMs): Reason | null {

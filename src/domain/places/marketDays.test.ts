@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseMarketDays } from './marketDays';
+import { parseMarketDays, removeMarketDays } from './marketDays';
 
 describe('parseMarketDays', () => {
   it.each([
@@ -30,4 +30,13 @@ describe('parseMarketDays', () => {
       { seed: 1, numRuns: 1000 },
     );
   });
+});
+
+it.each([
+  ['바닷가장 (3, 8일)', '바닷가장'],
+  ['바닷가장(3일,8일) / 야시장', '바닷가장 / 야시장'],
+  ['바닷가장 (바닷가5일시장)', '바닷가장 (바닷가5일시장)'],
+  ['바닷가 축제 (2026)', '바닷가 축제 (2026)'],
+])('removeMarketDays turns "%s" into "%s"', (title, expectedName) => {
+  expect(removeMarketDays(title)).toBe(expectedName);
 });

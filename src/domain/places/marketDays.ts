@@ -15,3 +15,13 @@ export function parseMarketDays(text: string): number[] | undefined {
   if (days.some((day) => day > DAYS_IN_LONGEST_MONTH)) return undefined;
   return [...new Set(days)].sort((first, second) => first - second);
 }
+
+/** "공성장 (1, 6일)" is "공성장": the days are shown apart, and the voice must not read them out. */
+export function removeMarketDays(title: string): string {
+  return title.replace(/ ?\([\d\s,·일]+\)/g, (note) => (parseMarketDays(note) ? '' : note));
+}
+
+/** Only the last digit counts: a market on the 3rd is also held on the 13th and the 23rd. */
+export function isMarketDay(marketDays: readonly number[], dayOfMonth: number): boolean {
+  return marketDays.some((day) => day % 10 === dayOfMonth % 10);
+}

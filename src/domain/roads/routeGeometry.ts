@@ -5,7 +5,7 @@ import { findRoute } from './routeCatalogue';
 import { findRouteEndNodes } from './routeEnds';
 import type { RoadEdge, RoadNetwork, RouteId } from './types';
 
-export interface RouteEndpoints {
+interface RouteEndpoints {
   start: Coordinate;
   end: Coordinate;
 }

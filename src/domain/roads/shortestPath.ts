@@ -9,7 +9,7 @@ export type Terminals = ReadonlyMap<number, number>;
 type RoadGraph = Pick<RoadNetwork, 'getEdgesAtNode'>;
 
 /** The last step of the shortest path to `node`. */
-export interface Arrival {
+interface Arrival {
   node: number;
   distanceM: number;
   /** Null at a start node. */

@@ -1,5 +1,5 @@
 import { getPlaceId, isMarket, type Listing } from '../../domain/places/listing';
-import { parseMarketDays } from '../../domain/places/marketDays';
+import { parseMarketDays, removeMarketDays } from '../../domain/places/marketDays';
 import type { Place } from '../../domain/places/place';
 import { hasSunsetView, isSunsetViewpoint } from '../../domain/places/sunsetView';
 import type { EpochMs } from '../../domain/time/koreanTime';
@@ -25,7 +25,7 @@ export function toPlace(
   return {
     placeId: getPlaceId(listing),
     source,
-    name: listing.title,
+    name: removeMarketDays(listing.title),
     lat: listing.lat,
     lng: listing.lng,
     photoUrl: listing.photoUrl,
