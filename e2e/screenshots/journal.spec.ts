@@ -100,13 +100,13 @@ test('list', async ({ page, preview, captureState }) => {
   await preview.open();
   await preview.navigate('/records');
   await captureState('journal-list-empty');
+  await getButton(page, 'Back').click();
 
   await endTrip(preview, 8, ['bukpyeong-market']);
   await saveRecord(page);
   await waitForToastToHide(page);
   await captureState('journal-detail-no-cover');
   await getButton(page, 'Back').click();
-  await captureState('journal-list-poster');
 
   await endTrip(preview, 12);
   await getField(page, 'Title').fill('East coast, no plan');
@@ -116,6 +116,9 @@ test('list', async ({ page, preview, captureState }) => {
 
   await endTrip(preview, 3);
   await getButton(page, 'Back').click();
+  await preview.navigate('/records');
   await waitForToastToHide(page);
   await captureState('journal-list');
+  await scrollToTop(getButton(page, /^Tuesday.*1 stop/));
+  await captureState('journal-list-poster');
 });

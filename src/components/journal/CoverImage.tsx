@@ -8,7 +8,8 @@ import { getTint, MOTION_DURATION_MS } from '../../theme';
 
 const FAR_HILLS = 'M0 78C40 44 78 40 122 66S206 30 262 46S330 62 360 52V140H0Z';
 const NEAR_HILLS = 'M0 104C60 78 110 84 170 96S290 70 360 92V140H0Z';
-const ROAD = 'M96 146C150 122 262 128 238 108S196 96 232 88';
+const ROAD =
+  'M110 140C150 122 226 122 220 112C215 104 188 102 204 95C212 92 226 90 238 87C228 91 216 93 211 96C202 102 236 102 243 111C251 123 204 128 180 140Z';
 
 /** A road into the hills. */
 function CoverPlaceholder() {
@@ -19,7 +20,7 @@ function CoverPlaceholder() {
       <Circle cx={276} cy={36} r={16} fill={tint} />
       <Path d={FAR_HILLS} fill={tint} />
       <Path d={NEAR_HILLS} fill={tint} />
-      <Path d={ROAD} fill="none" stroke={primaryForeground} strokeWidth={3} strokeLinecap="round" />
+      <Path d={ROAD} fill={primaryForeground} fillOpacity={0.7} />
     </Svg>
   );
 }

@@ -1,7 +1,7 @@
 import { toKoreanTime, type EpochMs } from '../time/koreanTime';
 import type { TripRecord } from '../trips/tripRecord';
 
-export interface MonthSection {
+interface MonthSection {
   /** `YYYY-MM` in Korean time. */
   key: string;
   /** A time within the month. */

@@ -3,7 +3,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 2000;
 
-export interface JournalText {
+interface JournalText {
   title: string;
   notes: string;
 }

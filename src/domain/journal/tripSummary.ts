@@ -4,7 +4,7 @@ import type { TripRecord } from '../trips/tripRecord';
 
 const MIN_MOVEMENT_KM = 0.2;
 
-export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
+type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
 
 export function getDayPeriod(at: EpochMs): DayPeriod {
   const hour = toKoreanTime(at).hour();

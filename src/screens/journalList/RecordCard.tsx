@@ -12,7 +12,7 @@ import type { Journal, TripRecord } from '../../domain/trips/tripRecord';
 import { useServices } from '../../hooks/useServices';
 import { useStrings } from '../../hooks/useStrings';
 import { formatKm } from '../../i18n/formatNumbers';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 
 const COVER_ASPECT_RATIO = 16 / 9;
 const PLACEHOLDER_ASPECT_RATIO = 18 / 7;
@@ -59,7 +59,7 @@ export const RecordCard = memo(function RecordCard({ record }: { record: TripRec
     >
       <RecordImage journal={journal} />
       {!journal && (
-        <View style={styles.status}>
+        <View style={[styles.status, { backgroundColor: panelStyle.backgroundColor }]}>
           <Pill icon="create-outline" label={list.unsaved} />
         </View>
       )}
@@ -80,7 +80,7 @@ export const RecordCard = memo(function RecordCard({ record }: { record: TripRec
 
 const styles = StyleSheet.create({
   card: { marginBottom: 12 },
-  status: { position: 'absolute', top: 12, left: 12, right: 12, flexDirection: 'row' },
+  status: { position: 'absolute', top: 12, left: 12, maxWidth: '90%', borderRadius: radii.full },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

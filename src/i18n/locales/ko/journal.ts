@@ -29,7 +29,7 @@ export const journal: Strings['journal'] = {
     noTrack: '이 여행에는 기록된 위치가 없어요.',
     trackFailed: '달린 길을 불러오지 못했어요.',
     stops: '들른 곳',
-    noStops: '이번에는 들른 곳이 없어요. 가겠다고 표시한 곳이 여기에 남아요.',
+    noStops: '이번에는 들른 곳이 없어요. ‘들를게요’를 누른 곳이 여기에 남아요.',
   },
   editor: {
     summaryTitle: '여행 요약',
