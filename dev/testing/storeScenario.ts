@@ -11,7 +11,7 @@ import { createPlace } from '../fixtures/createPlace';
 import { createTestApp, getRelaunchOptions, type TestAppOptions } from './createTestApp';
 import { offsetFromStart, START, TEST_NETWORK } from './testRoads';
 
-export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
+type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 
 /** On the right of route 7, 5.5 km north of START. */
 export const PLACE = createPlace(offsetFromStart(5.5, 0.3));

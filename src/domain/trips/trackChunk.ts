@@ -32,7 +32,7 @@ export const trackChunkSchema = z
     when: ({ issues }) => issues.length === 0,
   });
 
-export type TrackChunk = z.infer<typeof trackChunkSchema>;
+type TrackChunk = z.infer<typeof trackChunkSchema>;
 
 export const EMPTY_TRACK_CHUNK: TrackChunk = {
   startedAt: 0,

@@ -28,7 +28,7 @@ const initialState: LocationState = {
   subscriberCount: 0,
 };
 
-export type LocationAccess = 'available' | 'notGranted' | 'serviceOff';
+type LocationAccess = 'available' | 'notGranted' | 'serviceOff';
 
 export const locationSlice = createSlice({
   name: 'location',

@@ -31,7 +31,7 @@ export function selectNextSunset(state: RootState, coordinate: Coordinate, now: 
   return sunset >= now ? sunset : selectSunset(state, coordinate, now + DAY_MS);
 }
 
-export type DataStatus = 'online' | 'offline' | 'noData';
+type DataStatus = 'online' | 'offline' | 'noData';
 
 /** Describes the area that the car is in; the cells ahead may still be loading. */
 export function selectDataStatus(state: RootState): DataStatus {
