@@ -4,7 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '../time/koreanTime';
 import type { TrackPoint } from './trackPoint';
 
 /** The longest silence, such as a tunnel, that still joins two points. */
-const MAX_GAP_MS = 10 * MINUTE_MS;
+export const MAX_GAP_MS = 10 * MINUTE_MS;
 
 function isGap(previous: TrackPoint, point: TrackPoint): boolean {
   const elapsedMs = point.at - previous.at;
