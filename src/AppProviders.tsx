@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
@@ -31,7 +32,9 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
         <ThemeProvider>
           <GestureHandlerRootView style={styles.root}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <StartupGate>{children}</StartupGate>
+              <KeyboardProvider preload={false}>
+                <StartupGate>{children}</StartupGate>
+              </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </ThemeProvider>

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { clearData as clearMapboxData } from '@rnmapbox/maps';
 
 import roadNetworkData from '../assets/generated/roadNetwork.json';
 import { MapboxMap } from './components/mapbox/MapboxMap';
@@ -45,6 +46,7 @@ export function createNativeServices(): Services {
     placeSource,
     sunSource,
     photoCache,
+    mapCache: { clear: clearMapboxData },
     location: createLocationService(),
     permissions: createPermissionService(),
     speech: createSpeechService(),

@@ -52,6 +52,7 @@ export function createFakeStoreServices(options: FakeServiceOptions) {
     placeSource: createFakePlaceSource(options.places),
     sunSource: createFakeSunSource(options.sunsetTime),
     photoCache: createFakePhotoCache(),
+    mapCache: { clear: () => Promise.resolve() },
     location: createFakeLocationService(),
     permissions: createFakePermissionService(options.permissions),
     speech: createFakeSpeechService(),

@@ -1,4 +1,4 @@
-import { formatClockTime, formatDistance, formatKm } from './formatNumbers';
+import { formatClockTime, formatDistance, formatKm, formatMinuteOfDay } from './formatNumbers';
 
 it.each([
   [0, '0'],
@@ -19,4 +19,12 @@ it.each([
 
 it('formatClockTime rounds Korean time to the nearest minute', () => {
   expect(formatClockTime(Date.parse('2026-10-13T08:47:40Z'))).toBe('17:48');
+});
+
+it.each([
+  [570, '09:30'],
+  [1440, '24:00'],
+  [1560, '02:00'],
+])('formatMinuteOfDay(%d) is "%s"', (minute, expectedText) => {
+  expect(formatMinuteOfDay(minute)).toBe(expectedText);
 });

@@ -1,9 +1,15 @@
+import { MINUTES_PER_DAY } from '../domain/hours/schedule';
 import { toKoreanTime, type EpochMs } from '../domain/time/koreanTime';
+
+/** "2,000". */
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
 
 /** "0.9", "12" or "1,204": one decimal place below 10, and none from there. */
 export function formatKm(km: number): string {
   if (km > 0 && km < 9.95) return km.toFixed(1);
-  return String(Math.round(km)).replace(/\B(?=(\d{3})+$)/g, ',');
+  return formatCount(Math.round(km));
 }
 
 /** "400 m" or "1.2 km". */
@@ -17,9 +23,12 @@ export function formatClockTime(at: EpochMs): string {
   return toKoreanTime(at).add(30, 'second').format('HH:mm');
 }
 
+/** "3:05". */
+export function formatHours(durationMin: number): string {
+  return `${Math.floor(durationMin / 60)}:${String(durationMin % 60).padStart(2, '0')}`;
+}
+
 /** "09:30". Midnight at the end of the day is "24:00", and later minutes are the next day's. */
 export function formatMinuteOfDay(minute: number): string {
-  const hour = Math.floor(minute / 60);
-  const parts = [minute > 24 * 60 ? hour - 24 : hour, minute % 60];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+  return formatHours(minute > MINUTES_PER_DAY ? minute - MINUTES_PER_DAY : minute).padStart(5, '0');
 }

@@ -3,14 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { getDurationMin } from '../../domain/journal/tripSummary';
 import type { TripRecord } from '../../domain/trips/tripRecord';
 import { useStrings } from '../../hooks/useStrings';
-import { formatClockTime, formatKm } from '../../i18n/formatNumbers';
+import { formatClockTime, formatHours, formatKm } from '../../i18n/formatNumbers';
 import { spacing } from '../../theme';
 import { AppText, Divider, Panel, Statistic } from '../ui';
 import { RouteShields } from './RouteShields';
-
-function formatHours(durationMin: number): string {
-  return `${Math.floor(durationMin / 60)}:${String(durationMin % 60).padStart(2, '0')}`;
-}
 
 /** The distance, duration and stop count, over the date and the routes. */
 export function TripFigures({ record }: { record: TripRecord }) {

@@ -1,11 +1,11 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getDisplayedRouteIds, getDurationMin } from '../../domain/journal/tripSummary';
 import { getPlaceName } from '../../domain/places/placeName';
 import { CANVAS_SIZE, DATE_BOX, TITLE_BOX } from '../../domain/poster/canvas';
 import { layOutPoster } from '../../domain/poster/layout';
 import { layOutTitle } from '../../domain/poster/text';
-import { MINUTE_MS } from '../../domain/time/koreanTime';
 import type { TrackPoint } from '../../domain/trips/trackPoint';
 import type { TripRecord } from '../../domain/trips/tripRecord';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
@@ -18,6 +18,9 @@ import { PosterMap } from './PosterMap';
 /** Width divided by height. */
 export const POSTER_ASPECT_RATIO = CANVAS_SIZE.width / CANVAS_SIZE.height;
 
+/** A no-break space keeps the 7 of "… on Route 7" off a line of its own. */
+const joinTrailingNumber = (title: string) => title.replace(/ (\d+)$/, '\u00a0$1');
+
 interface PosterProps {
   record: TripRecord;
   track: readonly TrackPoint[];
@@ -29,7 +32,7 @@ interface PosterProps {
 export const Poster = memo(function Poster({ record, track, title, width }: PosterProps) {
   const strings = useStrings();
   const language = useLanguage();
-  const { trip, visits, distanceKm, routeIds } = record;
+  const { trip, visits, distanceKm } = record;
   const layout = useMemo(
     () =>
       layOutPoster(
@@ -57,14 +60,14 @@ export const Poster = memo(function Poster({ record, track, title, width }: Post
         </PosterBox>
         <PosterBox box={{ ...TITLE_BOX, width: titleWidth }}>
           <PosterText {...titleLayout} letterSpacing={-0.02 * titleLayout.fontSize}>
-            {title}
+            {joinTrailingNumber(title)}
           </PosterText>
         </PosterBox>
         <PosterFooter
           distanceKm={distanceKm}
-          durationMin={Math.ceil(((trip.endedAt ?? trip.startedAt) - trip.startedAt) / MINUTE_MS)}
+          durationMin={getDurationMin(record)}
           stopCount={visits.length}
-          routeIds={routeIds.length > 0 ? routeIds : [trip.routeId]}
+          routeIds={getDisplayedRouteIds(record)}
           metresPerPixel={layout.viewport.metresPerPixel}
         />
       </PosterScaleContext>

@@ -5,7 +5,7 @@ import { CREDIT_BOX, FIGURES_BOX, SCALE_BAR_BOX } from '../../domain/poster/canv
 import { getScaleBar } from '../../domain/poster/scaleBar';
 import type { RouteId } from '../../domain/roads/types';
 import { useStrings } from '../../hooks/useStrings';
-import { formatKm } from '../../i18n/formatNumbers';
+import { formatHours, formatKm } from '../../i18n/formatNumbers';
 import { PosterBox, PosterRow, PosterShield, PosterSvg, PosterText } from './PosterCanvas';
 import { posterColors } from './posterColors';
 
@@ -21,11 +21,6 @@ const MAX_SHIELD_COUNT = 4;
 const MAX_SHIELD_WIDTH = 60;
 /** What the widest figures leave of the row. */
 const SHIELDS_WIDTH = 168;
-
-/** "3:05". */
-function formatHours(durationMin: number): string {
-  return `${Math.floor(durationMin / 60)}:${String(durationMin % 60).padStart(2, '0')}`;
-}
 
 function Figure({ value, caption }: { value: string; caption: string }) {
   return (

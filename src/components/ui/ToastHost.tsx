@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { MAX_CONTENT_WIDTH, spacing } from '../../theme';
+import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, spacing } from '../../theme';
 import { Banner } from './Banner';
 import { useBottomPadding } from './Screen';
 import type { ToastAction } from './toast';
@@ -36,11 +36,12 @@ function renderToast({ type, text1, props, isVisible, hide }: ToastParams) {
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export function ToastHost() {
-  const topOffset = useSafeAreaInsets().top + spacing.sm;
+  // Below the header, so that a toast covers neither Back nor the figures of Driving.
+  const topOffset = useSafeAreaInsets().top + MIN_TARGET_SIZE + spacing.xl;
   return <Toast config={TOAST_CONFIG} topOffset={topOffset} bottomOffset={useBottomPadding()} />;
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: 60 },
-  toast: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: spacing.md },
+  banner: { minHeight: 52 },
+  toast: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: spacing.lg },
 });

@@ -1,11 +1,11 @@
 import { getDistanceM } from '../geo/distance';
 import { type EpochMs, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/koreanTime';
+import { MAX_GAP_MS } from '../trips/track';
 import type { RadarPosition, RadarState } from './radarState';
 import { getReportedSpeedKmh, getTravelDistanceM, MIN_DRIVING_SPEED_KMH } from './speed';
 import { detectStep, getMinStepM, type Step } from './step';
 import type { LocationFix } from './types';
 
-const MAX_GAP_MS = 10 * MINUTE_MS;
 /** A parked phone can deliver no fixes, so a gap that ends this near is only a stop. */
 const STOP_RADIUS_M = 200;
 

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { PosterCard } from '../../components/journal/PosterCard';
 import { RecordLoader } from '../../components/journal/RecordLoader';
@@ -101,12 +101,7 @@ function JournalEditor({ record }: { record: TripRecord }) {
 }
 
 export function JournalEditorScreen() {
-  return (
-    // This is the app's only screen with a text field.
-    <KeyboardProvider preload={false}>
-      <RecordLoader Content={JournalEditor} />
-    </KeyboardProvider>
-  );
+  return <RecordLoader Content={JournalEditor} />;
 }
 
 const styles = StyleSheet.create({

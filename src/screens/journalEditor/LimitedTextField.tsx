@@ -5,12 +5,8 @@ import { AppText } from '../../components/ui';
 import { countCharacters } from '../../domain/journal/journalText';
 import { useStrings } from '../../hooks/useStrings';
 import { useTheme } from '../../hooks/useTheme';
+import { formatCount } from '../../i18n/formatNumbers';
 import { radii, spacing, textVariants } from '../../theme';
-
-/** "2,000". */
-function formatCount(count: number): string {
-  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-}
 
 interface LimitedTextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style' | 'onFocus'> {
   ref?: Ref<TextInput>;

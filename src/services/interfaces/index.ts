@@ -5,7 +5,7 @@ import type { NotificationService, SpeechService } from './announcements';
 import type { PhotoCache, PlaceSource, SunSource } from './dataSources';
 import type { AppLifecycle, Clock, Connectivity, DeviceService, LinkingService } from './device';
 import type { LocationService } from './location';
-import type { MapViewProps } from './map';
+import type { MapCache, MapViewProps } from './map';
 import type { PermissionService } from './permissions';
 import type { PhotoLibrary, PosterCapture } from './photos';
 import type { CacheStore, FileStore, KeyValueStore } from './storage';
@@ -24,6 +24,7 @@ export interface StoreServices {
   placeSource: PlaceSource;
   sunSource: SunSource;
   photoCache: PhotoCache;
+  mapCache: MapCache;
   location: LocationService;
   permissions: PermissionService;
   speech: SpeechService;

@@ -2,6 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { Bounds, Coordinate, Line } from '../../domain/geo/types';
 
+/** The tiles that the map has kept, which show the regions that the user looked at. */
+export interface MapCache {
+  clear(): Promise<void>;
+}
+
 export interface MapMarker {
   id: string;
   coordinate: Coordinate;

@@ -79,6 +79,13 @@ describe('clearAllData', () => {
     expect(listLeftovers(app)).toEqual([]);
   });
 
+  it("empties the map's tile cache", async () => {
+    const app = await driveToCard();
+    const clearMapCache = jest.spyOn(app.services.mapCache, 'clear');
+    await app.store.dispatch(clearAllData());
+    expect(clearMapCache).toHaveBeenCalledTimes(1);
+  });
+
   it("removes the user's data even when the photo cache cannot be cleared", async () => {
     const app = await driveToCard();
     jest.spyOn(app.services.photoCache, 'clear').mockRejectedValue(new Error('Busy'));

@@ -57,10 +57,10 @@ export const handleNotificationResponse =
   };
 
 const clearStorage = (): AppThunk =>
-  enqueueWrite(async (dispatch, _getState, { storage, photoCache }) => {
+  enqueueWrite(async (dispatch, _getState, { storage, photoCache, mapCache }) => {
     try {
       await storage.clear();
-      await photoCache.clear();
+      await Promise.all([photoCache.clear(), mapCache.clear()]);
     } finally {
       dispatch(allDataCleared());
       await dispatch(openStorage());

@@ -92,7 +92,7 @@ export const about = {
       },
       erase: {
         title: 'How to erase it',
-        body: 'Delete a record from its page, or choose Clear all data in Settings. Removing the app also erases Mapbox’s copy of the map tiles. Posters you exported stay in Photos.',
+        body: 'Delete a record from its page, or choose Clear all data in Settings. Posters you exported stay in Photos.',
       },
     },
   },
