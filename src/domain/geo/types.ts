@@ -19,6 +19,6 @@ export function toPosition({ lat, lng }: Coordinate): Position {
   return [lng, lat];
 }
 
-export function toCoordinate([lng, lat]: Position): Coordinate {
-  return { lat, lng };
+export function toCoordinate(position: Position): Coordinate {
+  return { lat: position[1], lng: position[0] };
 }

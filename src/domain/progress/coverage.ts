@@ -1,5 +1,6 @@
 import type { Coordinate, Line } from '../geo/types';
-import { getPointAtOffset, sliceEdge } from '../roads/edgeGeometry';
+import { memoizeByKey } from '../radar/memoize';
+import { getPointAtOffset, listSectionMiddles, sliceEdge } from '../roads/edgeGeometry';
 import type { EdgeSpan, RoadEdge, RoadNetwork, RouteId } from '../roads/types';
 
 /** Cells are 0.002° square, about 220 by 180 m. Stored ids depend on these four values. */
@@ -54,18 +55,20 @@ export function getRouteCoverage(
   };
 }
 
+const listSectionCellIds = memoizeByKey((edge: RoadEdge, network: RoadNetwork) =>
+  listSectionMiddles(network, edge, countSections(edge)).map(getCellId),
+);
+
 function findCoveredSpans(
   network: RoadNetwork,
   edge: RoadEdge,
   cellIds: ReadonlySet<number>,
 ): EdgeSpan[] {
-  const sectionCount = countSections(edge);
-  const sectionLengthM = edge.lengthM / sectionCount;
+  const sectionLengthM = edge.lengthM / countSections(edge);
   const spans: EdgeSpan[] = [];
   let lastCoveredIndex = -Infinity;
-  for (let index = 0; index < sectionCount; index += 1) {
-    const middle = getPointAtOffset(network, edge, (index + 0.5) * sectionLengthM);
-    if (!cellIds.has(getCellId(middle))) continue;
+  listSectionCellIds(edge, network).forEach((cellId, index) => {
+    if (!cellIds.has(cellId)) return;
 
     const toOffsetM = (index + 1) * sectionLengthM;
     const span = spans.at(-1);
@@ -73,7 +76,7 @@ function findCoveredSpans(
     if (span && index - lastCoveredIndex <= 2) span.toOffsetM = toOffsetM;
     else spans.push({ edge, fromOffsetM: index * sectionLengthM, toOffsetM });
     lastCoveredIndex = index;
-  }
+  });
   return spans;
 }
 

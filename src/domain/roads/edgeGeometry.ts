@@ -12,6 +12,30 @@ export function getPointAtOffset(
   return interpolateSegment(edge, locateOffset(network.getVertexOffsetsM(edge), offsetM));
 }
 
+/** Divides `edge` into `sectionCount` equal sections, and returns their middles in one pass. */
+export function listSectionMiddles(
+  network: RoadNetwork,
+  edge: RoadEdge,
+  sectionCount: number,
+): Coordinate[] {
+  const vertexOffsetsM = network.getVertexOffsetsM(edge);
+  const lastSegmentIndex = vertexOffsetsM.length - 2;
+  const sectionLengthM = edge.lengthM / sectionCount;
+  const middles: Coordinate[] = [];
+  let segmentIndex = 0;
+  for (let index = 0; index < sectionCount; index += 1) {
+    const offsetM = (index + 0.5) * sectionLengthM;
+    while (
+      segmentIndex < lastSegmentIndex &&
+      getItem(vertexOffsetsM, segmentIndex + 1) <= offsetM
+    ) {
+      segmentIndex += 1;
+    }
+    middles.push(interpolateSegment(edge, locateInSegment(vertexOffsetsM, segmentIndex, offsetM)));
+  }
+  return middles;
+}
+
 /** Returns the line from `fromOffsetM` to `toOffsetM`, which may be in either order. */
 export function sliceEdge(
   network: RoadNetwork,
@@ -40,8 +64,16 @@ function locateOffset(vertexOffsetsM: readonly number[], offsetM: number): Segme
     if (getItem(vertexOffsetsM, middleIndex) <= offsetM) lowIndex = middleIndex;
     else highIndex = middleIndex - 1;
   }
-  const startOffsetM = getItem(vertexOffsetsM, lowIndex);
-  const segmentLengthM = getItem(vertexOffsetsM, lowIndex + 1) - startOffsetM;
+  return locateInSegment(vertexOffsetsM, lowIndex, offsetM);
+}
+
+function locateInSegment(
+  vertexOffsetsM: readonly number[],
+  segmentIndex: number,
+  offsetM: number,
+): SegmentPoint {
+  const startOffsetM = getItem(vertexOffsetsM, segmentIndex);
+  const segmentLengthM = getItem(vertexOffsetsM, segmentIndex + 1) - startOffsetM;
   const fraction = (offsetM - startOffsetM) / segmentLengthM;
-  return { segmentIndex: lowIndex, fraction: fraction > 0 ? Math.min(fraction, 1) : 0 };
+  return { segmentIndex, fraction: fraction > 0 ? Math.min(fraction, 1) : 0 };
 }

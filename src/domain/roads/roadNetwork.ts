@@ -54,9 +54,7 @@ export function createRoadNetwork(data: RoadNetworkJson): RoadNetwork {
     getEdgesAtNode: (node) => edgesByNode[node] ?? [],
     getVertexOffsetsM,
     findNearbyEdges,
-    findEdgesInBounds: (bounds) => [
-      ...new Set(segmentIndex.findRuns(bounds).map((run) => run.edge)),
-    ],
+    findEdgesInBounds: (bounds) => segmentIndex.findEdges(bounds),
   };
 }
 

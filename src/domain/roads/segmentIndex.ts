@@ -21,6 +21,8 @@ interface BoundedRun extends SegmentRun {
 interface SegmentIndex {
   /** Returns the runs whose bounding box intersects `bounds`. */
   findRuns(bounds: Bounds): SegmentRun[];
+  /** Returns the edges that have such a run. */
+  findEdges(bounds: Bounds): RoadEdge[];
 }
 
 /**
@@ -32,7 +34,7 @@ export function createSegmentIndex(
   edgeBoxes: readonly (readonly number[])[],
 ): SegmentIndex {
   // Flatbush rejects an item count of zero.
-  if (edges.length === 0) return { findRuns: () => [] };
+  if (edges.length === 0) return { findRuns: () => [], findEdges: () => [] };
 
   const tree = new Flatbush(edges.length);
   for (const box of edgeBoxes) {
@@ -42,17 +44,45 @@ export function createSegmentIndex(
 
   const runsByEdge = new Array<BoundedRun[] | undefined>(edges.length);
 
+  function getRuns(edgeIndex: number) {
+    return (runsByEdge[edgeIndex] ??= splitIntoRuns(getItem(edges, edgeIndex)));
+  }
+
+  function findEdgeIndexes({ west, south, east, north }: Bounds) {
+    return tree.search(west, south, east, north);
+  }
+
   function findRuns(bounds: Bounds) {
     const foundRuns: SegmentRun[] = [];
-    for (const edgeIndex of tree.search(bounds.west, bounds.south, bounds.east, bounds.north)) {
-      for (const run of (runsByEdge[edgeIndex] ??= splitIntoRuns(getItem(edges, edgeIndex)))) {
+    for (const edgeIndex of findEdgeIndexes(bounds)) {
+      for (const run of getRuns(edgeIndex)) {
         if (doBoundsIntersect(run.bounds, bounds)) foundRuns.push(run);
       }
     }
     return foundRuns;
   }
 
-  return { findRuns };
+  /** Splits only the edges that cross the border, since a map of the country holds all the rest. */
+  function findEdges(bounds: Bounds) {
+    return findEdgeIndexes(bounds)
+      .filter(
+        (edgeIndex) =>
+          isBoxInside(getItem(edgeBoxes, edgeIndex), bounds) ||
+          getRuns(edgeIndex).some((run) => doBoundsIntersect(run.bounds, bounds)),
+      )
+      .map((edgeIndex) => getItem(edges, edgeIndex));
+  }
+
+  return { findRuns, findEdges };
+}
+
+function isBoxInside(box: readonly number[], { west, south, east, north }: Bounds): boolean {
+  return (
+    west <= getItem(box, 0) &&
+    south <= getItem(box, 1) &&
+    getItem(box, 2) <= east &&
+    getItem(box, 3) <= north
+  );
 }
 
 function splitIntoRuns(edge: RoadEdge): BoundedRun[] {
