@@ -9,10 +9,11 @@ import {
   selectPosition,
 } from '../store/location/locationSlice';
 import { syncLocationUpdates } from '../store/location/locationUpdates';
-import { useAppDispatch, useAppSelector } from './useAppStore';
+import { useAppDispatch } from './useAppStore';
+import { useFocusedSelector } from './useFocusedSelector';
 
-/** Watches the user's position while the screen is focused. Null until a fix arrives. */
-export function usePosition(): Coordinate | null {
+/** Keeps the store's position current while the screen is focused, without rendering on a fix. */
+export function usePositionUpdates(): void {
   const dispatch = useAppDispatch();
   useFocusEffect(
     useCallback(() => {
@@ -24,7 +25,12 @@ export function usePosition(): Coordinate | null {
       };
     }, [dispatch]),
   );
-  return useAppSelector((state) =>
+}
+
+/** Watches the user's position while the screen is focused. Null until a fix arrives. */
+export function usePosition(): Coordinate | null {
+  usePositionUpdates();
+  return useFocusedSelector((state) =>
     selectLocationAccess(state) === 'available' ? selectPosition(state) : null,
   );
 }

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Banner, Screen, useBottomPadding } from '../../components/ui';
 import { ROUTES } from '../../domain/roads/routeCatalogue';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useStrings } from '../../hooks/useStrings';
 import {
   selectCollectedRouteCount,
@@ -29,8 +29,8 @@ function useColumnCount(): number {
 
 export function CollectionScreen() {
   const strings = useStrings().collection;
-  const distanceByRoute = useAppSelector(selectDistanceByRoute);
-  const collectedCount = useAppSelector(selectCollectedRouteCount);
+  const distanceByRoute = useFocusedSelector(selectDistanceByRoute);
+  const collectedCount = useFocusedSelector(selectCollectedRouteCount);
   const coverageByRoute = useCoverage();
   const columnCount = useColumnCount();
   const paddingBottom = useBottomPadding();

@@ -15,7 +15,7 @@ import {
 import { isRouteCollected } from '../../domain/progress/routeProgress';
 import { type Route, ROUTES } from '../../domain/roads/routeCatalogue';
 import type { RouteId } from '../../domain/roads/types';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useServices } from '../../hooks/useServices';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
 import { formatKm } from '../../i18n/formatNumbers';
@@ -42,7 +42,7 @@ function RouteProgress({ route }: { route: Route }) {
   const { routeId } = route;
   const { collection, common, format } = useStrings();
   const language = useLanguage();
-  const distance = useAppSelector(selectDistanceByRoute)[routeId];
+  const distance = useFocusedSelector((state) => selectDistanceByRoute(state)[routeId]);
   const coverageByRoute = useCoverage(routeId);
   const { ownLines, sharedLines } = useRouteLines(routeId);
   const coverage = coverageByRoute?.get(routeId);

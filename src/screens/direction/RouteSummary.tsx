@@ -6,7 +6,7 @@ import { AppText, Banner, RouteShield } from '../../components/ui';
 import type { Coordinate } from '../../domain/geo/types';
 import type { NearbyRoute } from '../../domain/roads/nearbyRoutes';
 import type { Route } from '../../domain/roads/routeCatalogue';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNearbyRoutes } from '../../hooks/useNearbyRoutes';
 import { useStrings } from '../../hooks/useStrings';
 import { formatDistance, formatKm } from '../../i18n/formatNumbers';
@@ -47,7 +47,7 @@ export function RouteSummary({
   position: Coordinate | null;
 }) {
   const { direction, common } = useStrings();
-  const drivenKm = useAppSelector((state) =>
+  const drivenKm = useFocusedSelector((state) =>
     Math.floor(selectDistanceByRoute(state)[routeId]?.kmDriven ?? 0),
   );
   const access = useNearbyRoutes(position).find((route) => route.routeId === routeId);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Banner, Button, LabelledSection } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { usePosition } from '../../hooks/usePosition';
+import { usePositionUpdates } from '../../hooks/usePosition';
 import { useStrings } from '../../hooks/useStrings';
 import { formatClockTime } from '../../i18n/formatNumbers';
 import { refreshAreas } from '../../store/places/areaThunks';
@@ -21,7 +21,7 @@ export function RefreshSettings() {
   const { lastRefresh } = useAppSelector(selectSettings);
   const [result, setResult] = useState<keyof typeof RESULT_APPEARANCES | null>(null);
   // Keeps current the position whose area `refreshAreas` requests.
-  usePosition();
+  usePositionUpdates();
 
   const refresh = useAsyncAction(async () => {
     setResult(null);
