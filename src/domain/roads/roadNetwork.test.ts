@@ -6,7 +6,7 @@ import {
   getPlaneCoordinate,
 } from '../../../dev/testing/roadFixtures';
 import { getBoundsAround, getDistanceM } from '../geo/distance';
-import { getPointAtOffset, sliceEdge } from './edgeGeometry';
+import { getPointAtOffset, listSectionMiddles, sliceEdge } from './edgeGeometry';
 import { measureLineLengthM } from './lineMeasure';
 
 const cornerNetwork = createTestNetwork([createPlaneRoad('7', [0, 0], [0, 1000], [2000, 1000])]);
@@ -73,6 +73,11 @@ describe('findEdgesInBounds', () => {
     expect(waveNetwork.findEdgesInBounds(bounds)).toEqual([waveEdge]);
   });
 
+  it('lists an edge that only crosses the bounds', () => {
+    const bounds = getBoundsAround(getPlaneCoordinate(0, 10_000), 1000);
+    expect(waveNetwork.findEdgesInBounds(bounds)).toEqual([waveEdge]);
+  });
+
   it('omits an edge outside the bounds', () => {
     const bounds = getBoundsAround(getPlaneCoordinate(5000, 0), 1000);
     expect(waveNetwork.findEdgesInBounds(bounds)).toEqual([]);
@@ -86,6 +91,15 @@ describe('getPointAtOffset', () => {
   ])('clamps offsetM %d to the edge', (offsetM, expectedPoint) => {
     const point = getPointAtOffset(cornerNetwork, cornerEdge, offsetM);
     expect(getDistanceM(point, getPlaneCoordinate(...expectedPoint))).toBeLessThan(1);
+  });
+});
+
+describe('listSectionMiddles', () => {
+  it.each([1, 7, 1000])('agrees with getPointAtOffset for sectionCount %d', (sectionCount) => {
+    const expectedMiddles = Array.from({ length: sectionCount }, (_, index) =>
+      getPointAtOffset(waveNetwork, waveEdge, (index + 0.5) * (waveEdge.lengthM / sectionCount)),
+    );
+    expect(listSectionMiddles(waveNetwork, waveEdge, sectionCount)).toEqual(expectedMiddles);
   });
 });
 
