@@ -6,8 +6,11 @@ import {
 } from 'expo-audio';
 
 import silence from '../../../assets/audio/silence.wav';
+import { HOUR_MS, SECOND_MS } from '../../domain/time/koreanTime';
 
-const RELEASE_REPEAT_INTERVAL_MS = 10_000;
+const RELEASE_REPEAT_INTERVAL_MS = 10 * SECOND_MS;
+/** The longest call after which other audio still resumes by itself. */
+const RELEASE_REPEAT_DURATION_MS = 2 * HOUR_MS;
 
 interface AudioFocus {
   /**
@@ -41,6 +44,20 @@ export function createAudioFocus(): AudioFocus {
   let player: AudioPlayer | null = null;
   let releaseTimer: ReturnType<typeof setInterval> | undefined;
 
+  /**
+   * When a call ends, both platforms hand the focus back to expo-audio and JavaScript gets no
+   * event. Repeating the release lets the other audio resume.
+   */
+  function startRepeatedRelease(): void {
+    let remainingCount = RELEASE_REPEAT_DURATION_MS / RELEASE_REPEAT_INTERVAL_MS;
+    clearInterval(releaseTimer);
+    releaseTimer = setInterval(() => {
+      void deactivateAudio();
+      remainingCount -= 1;
+      if (remainingCount === 0) clearInterval(releaseTimer);
+    }, RELEASE_REPEAT_INTERVAL_MS);
+  }
+
   return {
     async acquire(onInterrupted) {
       clearInterval(releaseTimer);
@@ -70,10 +87,7 @@ export function createAudioFocus(): AudioFocus {
       player?.remove();
       player?.release();
       player = null;
-      // When a call ends, both platforms hand the focus back to expo-audio and JavaScript gets no
-      // event. Repeating the release lets the other audio resume.
-      clearInterval(releaseTimer);
-      releaseTimer = setInterval(() => void deactivateAudio(), RELEASE_REPEAT_INTERVAL_MS);
+      startRepeatedRelease();
       await deactivateAudio();
     },
   };

@@ -1,6 +1,7 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import { HOUR_MS } from '../../domain/time/koreanTime';
 import { createSpeechService } from './speech';
 import { audioSystem } from './testDoubles/expoAudio';
 
@@ -105,6 +106,13 @@ describe('speak', () => {
     await startSpeaking([DESCRIPTION], speech);
 
     expect(listSpokenTexts()).toEqual([NAME.text, DESCRIPTION.text]);
+  });
+
+  it('leaves no timer two hours after an utterance', async () => {
+    await startSpeaking();
+    getLastOptions().onDone();
+    await jest.advanceTimersByTimeAsync(2 * HOUR_MS);
+    expect(jest.getTimerCount()).toBe(0);
   });
 
   it('sets the audio mode once, since that resets the speakerphone on Android', async () => {
