@@ -23,6 +23,7 @@ export function createFakeFileStore(): FakeFileStore {
       files.sourceUris.delete(fileName);
       return Promise.resolve();
     },
+    removeTemporaryFiles: () => Promise.resolve(),
   };
   return files;
 }

@@ -26,6 +26,7 @@ export function createFakePlaceSource(places: readonly Place[] = []): FakePlaceS
       Promise.resolve(
         relatedIds.flatMap((id) => source.places.find((place) => place.placeId === id) ?? []),
       ),
+    discardPendingLoads: () => undefined,
   };
   return source;
 }

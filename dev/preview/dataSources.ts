@@ -25,9 +25,9 @@ export function createDataSources(
   });
   return {
     placeSource: {
+      ...placeSource,
       fetchArea: (gridKey, freshAfter) =>
         sendReply(fakes.placeSource.mode, () => placeSource.fetchArea(gridKey, freshAfter)),
-      findRelatedPlaces: (place) => placeSource.findRelatedPlaces(place),
     },
     sunSource: {
       fetchSunTimes: (date, gridKey) =>

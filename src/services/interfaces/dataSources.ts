@@ -11,6 +11,8 @@ export interface PlaceSource {
   fetchArea(gridKey: GridKey, freshAfter?: EpochMs): Promise<Place[]>;
   /** Resolves `place.relatedIds`, in order, from stored replies. Makes no request. */
   findRelatedPlaces(place: Place): Promise<Place[]>;
+  /** The loads in progress write nothing more to the cache, and no later call shares them. */
+  discardPendingLoads(): void;
 }
 
 export interface SunSource {

@@ -23,4 +23,6 @@ export interface FileStore {
   getUri(fileName: string): string;
   listFileNames(): Promise<string[]>;
   removeFile(fileName: string): Promise<void>;
+  /** Removes what `pickPhoto` and `capture` have returned. Imported copies stay. */
+  removeTemporaryFiles(): Promise<void>;
 }

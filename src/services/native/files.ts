@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../interfaces/storage';
+import { removeTemporaryFiles } from './temporaryFiles';
 
 /** The backup-exclusion config plugin keeps the documents directory out of iOS backups. */
 export function createFileStore(): FileStore {
@@ -22,6 +23,8 @@ export function createFileStore(): FileStore {
         const file = new File(directory, fileName);
         if (file.exists) file.delete();
       }),
+
+    removeTemporaryFiles: () => toPromise(removeTemporaryFiles),
   };
 }
 

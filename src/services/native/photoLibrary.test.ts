@@ -1,8 +1,10 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as MediaLibrary from 'expo-media-library';
 import { Platform } from 'react-native';
 
+import { createFileStore } from './files';
 import { photoLibrary } from './photoLibrary';
 
 jest.mock('expo-image-manipulator', () => ({
@@ -17,11 +19,17 @@ jest.mock('expo-media-library', () => ({
 
 const POSTER_URI = 'file:///cache/poster.png';
 
+function createCacheFile(fileName) {
+  const file = new File(Paths.cache, fileName);
+  file.write(fileName);
+  return file.uri;
+}
+
 function choosePhoto(width, height) {
-  const assets = [{ uri: 'file:///cache/photo.heic', width, height }];
+  const assets = [{ uri: createCacheFile('photo.heic'), width, height }];
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
   const image = {
-    saveAsync: async ({ format }) => ({ uri: `file:///cache/cover.${format}` }),
+    saveAsync: async ({ format }) => ({ uri: createCacheFile(`cover.${format}`) }),
     release: jest.fn(),
   };
   const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
@@ -35,9 +43,18 @@ const setSystemVersion = (version) =>
 beforeEach(() => jest.resetAllMocks());
 
 describe('pickPhoto', () => {
+  afterEach(() => createFileStore().removeTemporaryFiles());
+
   it('resolves to a JPEG copy of the chosen photo', async () => {
     choosePhoto(800, 600);
-    expect(await photoLibrary.pickPhoto()).toBe('file:///cache/cover.jpeg');
+    expect(await new File(await photoLibrary.pickPhoto()).text()).toBe('cover.jpeg');
+  });
+
+  it('leaves no file once the temporary files are removed', async () => {
+    choosePhoto(800, 600);
+    await photoLibrary.pickPhoto();
+    await createFileStore().removeTemporaryFiles();
+    expect(Paths.cache.list()).toEqual([]);
   });
 
   it.each([

@@ -1,9 +1,11 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as MediaLibrary from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import type { PhotoLibrary } from '../interfaces/photos';
+import { moveToTemporaryFiles } from './temporaryFiles';
 
 const MAX_COVER_EDGE_PX = 2048;
 const COVER_JPEG_QUALITY = 0.85;
@@ -35,7 +37,13 @@ export const photoLibrary: PhotoLibrary = {
   async pickPhoto() {
     const { assets } = await ImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'] });
     const asset = assets?.[0];
-    return asset ? encodeCover(asset) : null;
+    if (!asset) return null;
+    try {
+      return await moveToTemporaryFiles(await encodeCover(asset));
+    } finally {
+      // The picker's copy in the cache directory has the full size and the EXIF data.
+      new File(asset.uri).delete();
+    }
   },
 
   async savePhoto(uri) {

@@ -1,6 +1,8 @@
+import { File, Paths } from 'expo-file-system';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { createFileStore } from './files';
 import { posterCapture } from './posterCapture';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -10,10 +12,14 @@ const SIZE_PX = { width: 2160, height: 2700 };
 
 beforeEach(() => {
   jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+  const output = new File(Paths.cache, 'poster.png');
+  output.write('poster');
   captureRef.mockResolvedValue(
-    Platform.select({ ios: '/cache/poster.png', android: 'file:///cache/poster.png' }),
+    Platform.select({ ios: output.uri.replace('file://', ''), android: output.uri }),
   );
 });
+
+afterEach(() => createFileStore().removeTemporaryFiles());
 
 it("asks for a PNG in the platform's unit of size", async () => {
   await posterCapture.capture(VIEW, SIZE_PX);
@@ -24,6 +30,12 @@ it("asks for a PNG in the platform's unit of size", async () => {
   );
 });
 
-it('resolves to a file URI', async () => {
-  expect(await posterCapture.capture(VIEW, SIZE_PX)).toBe('file:///cache/poster.png');
+it('resolves to the file URI of the PNG', async () => {
+  expect(await new File(await posterCapture.capture(VIEW, SIZE_PX)).text()).toBe('poster');
+});
+
+it('leaves no file once the temporary files are removed', async () => {
+  await posterCapture.capture(VIEW, SIZE_PX);
+  await createFileStore().removeTemporaryFiles();
+  expect(Paths.cache.list()).toEqual([]);
 });

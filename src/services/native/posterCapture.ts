@@ -2,6 +2,7 @@ import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { PosterCapture } from '../interfaces/photos';
+import { moveToTemporaryFiles } from './temporaryFiles';
 
 /**
  * Both platforms rasterise a view at its laid-out size and then scale the bitmap. The PNG is sharp
@@ -18,6 +19,6 @@ export const posterCapture: PosterCapture = {
       height: height / pixelsPerUnit,
     });
     // It returns a path on iOS and a URI on Android.
-    return Platform.OS === 'ios' ? `file://${location}` : location;
+    return moveToTemporaryFiles(Platform.OS === 'ios' ? `file://${location}` : location);
   },
 };

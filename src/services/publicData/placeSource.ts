@@ -17,8 +17,10 @@ import { createSingleFlight } from './singleFlight';
 import { toPlace } from './toPlace';
 import { waitForOptional } from './waitForOptional';
 
+type PlaceLoader = Omit<PlaceSource, 'discardPendingLoads'>;
+
 /** Keeps no reply in memory: all state is in `context.cache`, which can be cleared at any time. */
-export function createPlaceSource(context: SourceContext, roadNetwork: RoadNetwork): PlaceSource {
+function createPlaceLoader(context: SourceContext, roadNetwork: RoadNetwork): PlaceLoader {
   const placeLists = createPlaceLists(context);
   const loadRelatedIds = createRelatedIdLoader(context);
   const shareLoad = createSingleFlight<Place[]>();
@@ -81,6 +83,30 @@ export function createPlaceSource(context: SourceContext, roadNetwork: RoadNetwo
           .flatMap((placeId) => relatedListings.find((row) => getPlaceId(row) === placeId) ?? [])
           .map(async (row) => toPlace(row, await readOpeningInfo(context, row), [], now)),
       );
+    },
+  };
+}
+
+export function createPlaceSource(context: SourceContext, roadNetwork: RoadNetwork): PlaceSource {
+  let currentLoader = createGuardedLoader();
+
+  /** Returns a loader that writes to the cache only while it is `currentLoader`. */
+  function createGuardedLoader(): PlaceLoader {
+    async function write(key: string, value: unknown): Promise<void> {
+      if (loader === currentLoader) await context.cache.write(key, value);
+    }
+    const loader = createPlaceLoader(
+      { ...context, cache: { ...context.cache, write } },
+      roadNetwork,
+    );
+    return loader;
+  }
+
+  return {
+    fetchArea: (gridKey, freshAfter) => currentLoader.fetchArea(gridKey, freshAfter),
+    findRelatedPlaces: (place) => currentLoader.findRelatedPlaces(place),
+    discardPendingLoads() {
+      currentLoader = createGuardedLoader();
     },
   };
 }

@@ -33,6 +33,7 @@ export function createAppStorage(
       if (isOrphan([storageKeys.record(getFileTripId(fileName))])) await files.removeFile(fileName);
     }
     await records.removeUnusedFiles();
+    await files.removeTemporaryFiles();
   }
 
   /** Owners go before what they own, so that an interrupted clear leaves no half of a trip. */
@@ -42,7 +43,6 @@ export function createAppStorage(
     await removeKeys(await documents.listKeys(storageKeys.record()));
     await removeOrphans();
     await removeKeys(await keyValueStore.getAllKeys());
-    await cache.clear();
   }
 
   return {

@@ -79,6 +79,13 @@ describe('clearAllData', () => {
     expect(listLeftovers(app)).toEqual([]);
   });
 
+  it('removes the temporary files', async () => {
+    const app = await driveToCard();
+    const removeTemporaryFiles = jest.spyOn(app.services.files, 'removeTemporaryFiles');
+    await app.store.dispatch(clearAllData());
+    expect(removeTemporaryFiles).toHaveBeenCalled();
+  });
+
   it("empties the map's tile cache", async () => {
     const app = await driveToCard();
     const clearMapCache = jest.spyOn(app.services.mapCache, 'clear');

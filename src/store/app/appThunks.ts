@@ -57,15 +57,18 @@ export const handleNotificationResponse =
   };
 
 const clearStorage = (): AppThunk =>
-  enqueueWrite(async (dispatch, _getState, { storage, photoCache, mapCache }) => {
-    try {
-      await storage.clear();
-      await Promise.all([photoCache.clear(), mapCache.clear()]);
-    } finally {
-      dispatch(allDataCleared());
-      await dispatch(openStorage());
-    }
-  });
+  enqueueWrite(
+    async (dispatch, _getState, { storage, placeSource, cache, photoCache, mapCache }) => {
+      try {
+        await storage.clear();
+        placeSource.discardPendingLoads();
+        await Promise.all([cache.clear(), photoCache.clear(), mapCache.clear()]);
+      } finally {
+        dispatch(allDataCleared());
+        await dispatch(openStorage());
+      }
+    },
+  );
 
 /** After a failure the state shows whatever is still stored. */
 export const clearAllData = (): AppThunk => async (dispatch) => {
