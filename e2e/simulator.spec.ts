@@ -1,5 +1,17 @@
 import { expect, test } from './support';
 
+test('the phone frame keeps the portrait layout in a landscape window', async ({
+  page,
+  preview,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await preview.openFirstLaunch();
+
+  const button = page.getByRole('button', { name: 'Continue' });
+
+  await expect.poll(async () => (await button.boundingBox()).width).toBeGreaterThan(300);
+});
+
 test('the car resumes its trip after a reload', async ({ preview }) => {
   await preview.open();
   await preview.run((dev) => dev.startTrip());

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import type { Place } from '../../src/domain/places/place';
 import type { Card } from '../../src/domain/radar/card';
 import type { Settings } from '../../src/domain/settings';
-import { MINUTE_MS } from '../../src/domain/time/koreanTime';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/time/koreanTime';
 import type { Trip } from '../../src/domain/trips/trip';
 import type { PermissionState } from '../../src/services/interfaces/permissions';
 import { clearAllData } from '../../src/store/app/appThunks';
 import type { AppStore } from '../../src/store/createAppStore';
 import { refreshPermissions } from '../../src/store/location/locationUpdates';
+import { saveJournal } from '../../src/store/records/recordThunks';
 import { savePlace } from '../../src/store/savedPlaces/savedPlaceThunks';
 import { selectSettings, settingsChanged } from '../../src/store/settings/settingsSlice';
 import { updateSettings } from '../../src/store/settings/settingsThunks';
@@ -89,6 +90,16 @@ export function createDevHandle({ fakes, store, simulator }: Preview, appStore: 
       if (!trip) throw new Error('endTrip requires an active trip');
       await dispatch(endTrip());
       return trip.id;
+    },
+
+    /** Saves `count` trips of no distance, a day apart, titled "Trip 1" and so on. */
+    async saveEmptyTrips(count: number): Promise<void> {
+      for (let tripNumber = 1; tripNumber <= count; tripNumber += 1) {
+        store.update({ now: store.getState().now + DAY_MS });
+        await this.startTrip();
+        const tripId = await this.endTrip();
+        await dispatch(saveJournal(tripId, { title: `Trip ${tripNumber}`, notes: '' }));
+      }
     },
 
     /** Drives at once, and resolves when the app has processed every fix. */

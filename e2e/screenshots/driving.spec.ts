@@ -8,7 +8,7 @@ test('driving cards', async ({ page, preview, captureState }) => {
   await preview.run((dev) => dev.driveUntilCard('bukpyeong-market'));
   await preview.run((dev) => dev.driveMinutes(1));
   await captureState('driving-market');
-  await captureState('driving-market', { isLandscape: true });
+  await captureState('driving-market', { layout: 'landscape' });
 
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.getByRole('button', { name: "I'm going" }).click();
@@ -32,6 +32,7 @@ test('driving with a long name and no photo', async ({ preview, captureState }) 
   await preview.navigate('/drive');
   await preview.run((dev) => dev.driveUntilCard());
   await captureState('driving-long-name');
+  await captureState('driving-long-name', { layout: 'landscape' });
 });
 
 test('driving without a card', async ({ page, preview, captureState }) => {
@@ -43,7 +44,7 @@ test('driving without a card', async ({ page, preview, captureState }) => {
   await preview.run((dev) => dev.updateWorld({ hasGpsSignal: true }));
   await preview.run((dev) => dev.driveMinutes(0.5));
   await captureState('driving-no-card');
-  await captureState('driving-no-card', { isLandscape: true });
+  await captureState('driving-no-card', { layout: 'landscape' });
 
   await preview.run((dev) => dev.updateWorld({ network: 'airplane' }));
   await expect(page.getByText('Offline — cached finds')).toBeVisible();

@@ -8,6 +8,7 @@ test('home', async ({ page, preview, captureState }) => {
   await preview.run((dev) => dev.simulator.moveTo({ lat: 37.51, lng: 129.115 }));
   await expect(page.getByText(/Market day today/)).toBeVisible();
   await captureState('home-roads');
+  await captureState('home-roads', { layout: 'landscape' });
 
   await preview.run((dev) => dev.updateWorld({ network: 'airplane' }));
   await captureState('home-no-tiles');
@@ -46,10 +47,21 @@ test('direction select', async ({ preview, captureState }) => {
   await preview.open();
   await preview.navigate('/road/7');
   await captureState('direction-ready');
-  await captureState('direction-ready', { isLandscape: true });
+  await captureState('direction-ready', { layout: 'landscape' });
 
   await preview.run((dev) => dev.router.back());
   await preview.run((dev) => dev.startTrip());
   await preview.navigate('/road/42');
   await captureState('direction-other-trip');
+});
+
+test('direction select while starting', async ({ page, preview, captureState }) => {
+  await preview.open();
+  await preview.navigate('/road/38');
+  await preview.run((dev) => {
+    dev.fakes.keyValueStore.setItem = () => new Promise(() => undefined);
+  });
+  await page.getByRole('button', { name: 'Start' }).click();
+  await expect(page.getByRole('button', { name: 'Start' })).toBeDisabled();
+  await captureState('direction-starting');
 });

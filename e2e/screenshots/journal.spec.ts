@@ -54,6 +54,27 @@ test('editor', async ({ page, preview, captureState }) => {
   await captureState('journal-editor-end');
 });
 
+test('editor with the keyboard open, and its export', async ({ page, preview, captureState }) => {
+  await preview.open();
+  await endTrip(preview, 5, ['bukpyeong-market']);
+  await getField(page, 'Notes').fill(NOTES);
+  await scrollToTop(page.getByText('/ 2,000'));
+  await captureState('journal-editor', { layout: 'keyboard' });
+  await getField(page, 'Notes').blur();
+
+  await getButton(page, 'Export poster').click();
+  await expect(page.getByText('Poster saved to Photos')).toBeVisible({ timeout: 30_000 });
+  await captureState('journal-editor-exported');
+
+  await preview.run((dev) => {
+    dev.fakes.photoLibrary.savePhoto = () => new Promise(() => undefined);
+  });
+  await waitForToastToHide(page);
+  await getButton(page, 'Export poster').click();
+  await expect(getButton(page, 'Export poster')).toBeDisabled();
+  await captureState('journal-editor-exporting');
+});
+
 test('editor dialogs and failures', async ({ page, preview, captureState }) => {
   await preview.open({ permissions: { photoLibrary: 'denied' } });
   await endTrip(preview, 0.1);
@@ -121,4 +142,18 @@ test('list', async ({ page, preview, captureState }) => {
   await captureState('journal-list');
   await scrollToTop(getButton(page, /^Tuesday.*1 stop/));
   await captureState('journal-list-poster');
+});
+
+test('list of 300 records', async ({ page, preview, captureState }) => {
+  await preview.open();
+  await preview.run((dev) => dev.saveEmptyTrips(300));
+  await preview.load('/records');
+
+  const list = page.getByTestId('record-list');
+  await expect(async () => {
+    await list.evaluate((element) => element.scrollTo({ top: element.scrollHeight }));
+    await expect(getButton(page, /^Trip 250,/)).toBeAttached({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+  await scrollToTop(getButton(page, /^Trip 250,/));
+  await captureState('journal-list-hundreds');
 });

@@ -9,12 +9,12 @@ test('every step granted', async ({ page, preview, captureState }) => {
   await preview.openFirstLaunch();
   await expect(page.getByText('Just a road.')).toBeVisible();
   await captureState('onboarding-introduction');
-  await captureState('onboarding-introduction', { isLandscape: true });
+  await captureState('onboarding-introduction', { layout: 'landscape' });
   await pressButton(page, 'Continue');
 
   for (const step of PERMISSION_STEPS) {
     await captureState(`onboarding-${step}`);
-    await captureState(`onboarding-${step}`, { isLandscape: true });
+    await captureState(`onboarding-${step}`, { layout: 'landscape' });
     await pressButton(page, 'Continue');
     await captureState(`onboarding-${step}-granted`);
     await pressButton(page, /Next|Pick a road/);

@@ -19,7 +19,7 @@ test('settings', async ({ page, preview, captureState }) => {
   await expect(page.getByText('Clear all data?')).toBeVisible();
   await captureState('settings-clear');
 
-  await getButton(page, 'Erase everything').click();
+  await getButton(page, 'Clear everything').click();
   await page.waitForURL('/onboarding');
 });
 

@@ -10,6 +10,8 @@ const DEVICES = {
   regular: { width: 390, height: 844, insets: { top: 47, right: 0, bottom: 34, left: 0 } },
   narrow: { width: 320, height: 568, insets: { top: 20, right: 0, bottom: 0, left: 0 } },
   landscape: { width: 844, height: 390, insets: { top: 0, right: 47, bottom: 21, left: 47 } },
+  /** What the regular device shows above its keyboard. */
+  keyboard: { width: 390, height: 508, insets: { top: 47, right: 0, bottom: 0, left: 0 } },
 };
 
 type Variant = readonly [
@@ -18,21 +20,29 @@ type Variant = readonly [
   language: 'en' | 'ko',
 ];
 
-const PORTRAIT_VARIANTS: Variant[] = [
-  ['regular', 'dark', 'en'],
-  ['regular', 'dark', 'ko'],
-  ['regular', 'light', 'ko'],
-  ['regular', 'light', 'en'],
-  ['narrow', 'dark', 'en'],
-  ['narrow', 'light', 'ko'],
-];
+const VARIANTS_BY_LAYOUT = {
+  portrait: [
+    ['regular', 'dark', 'en'],
+    ['regular', 'dark', 'ko'],
+    ['regular', 'light', 'ko'],
+    ['regular', 'light', 'en'],
+    ['narrow', 'dark', 'en'],
+    ['narrow', 'light', 'ko'],
+  ],
+  landscape: [
+    ['landscape', 'dark', 'en'],
+    ['landscape', 'light', 'ko'],
+  ],
+  keyboard: [
+    ['keyboard', 'dark', 'en'],
+    ['keyboard', 'light', 'ko'],
+  ],
+} satisfies Record<string, Variant[]>;
 
-const LANDSCAPE_VARIANTS: Variant[] = [
-  ['landscape', 'dark', 'en'],
-  ['landscape', 'light', 'ko'],
-];
-
-export type CaptureState = (name: string, options?: { isLandscape?: boolean }) => Promise<void>;
+export type CaptureState = (
+  name: string,
+  options?: { layout?: keyof typeof VARIANTS_BY_LAYOUT },
+) => Promise<void>;
 
 /** Gives `page` a phone's safe area, and returns the function that photographs it. */
 export async function createCaptureState(page: Page, preview: PreviewPage): Promise<CaptureState> {
@@ -56,8 +66,8 @@ export async function createCaptureState(page: Page, preview: PreviewPage): Prom
   }
 
   await emulateDevice('regular');
-  return async (name, { isLandscape = false } = {}) => {
-    for (const variant of isLandscape ? LANDSCAPE_VARIANTS : PORTRAIT_VARIANTS) {
+  return async (name, { layout = 'portrait' } = {}) => {
+    for (const variant of VARIANTS_BY_LAYOUT[layout]) {
       const [deviceName, theme, language] = variant;
       const suffix = deviceName === 'regular' ? '' : `.${deviceName}`;
       await applyVariant(variant);

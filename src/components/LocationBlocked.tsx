@@ -7,7 +7,7 @@ import { selectPermissions } from '../store/location/locationSlice';
 import { Button, EmptyState } from './ui';
 
 /** Replaces the content of Home and Driving while no location is available. */
-export function LocationBlocked() {
+export function LocationBlocked({ title, body }: { title: string; body: string }) {
   const strings = useStrings().permissions;
   const { permissions } = useServices();
   const remedyPermission = usePermissionRemedy();
@@ -22,11 +22,10 @@ export function LocationBlocked() {
   return (
     <EmptyState
       icon="location-outline"
-      title={strings.locationNeeded}
-      body={isLocationServiceEnabled ? strings.locationNeededBody : strings.serviceOffBody}
+      title={title}
+      body={isLocationServiceEnabled ? body : strings.serviceOffBody}
     >
       <Button
-        size="regular"
         label={canPrompt ? strings.allowLocation : strings.openSettings}
         onPress={enableLocation}
       />

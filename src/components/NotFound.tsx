@@ -1,14 +1,14 @@
 import { useRouter } from 'expo-router';
 
 import { useStrings } from '../hooks/useStrings';
-import { Button, EmptyState, Screen } from './ui';
+import { Button, EmptyState, ScrollScreen } from './ui';
 
 /** The whole screen for an unknown path, or for a link to something that no longer exists. */
 export function NotFound({ body }: { body?: string }) {
   const router = useRouter();
   const { common } = useStrings();
   return (
-    <Screen title="">
+    <ScrollScreen title="">
       <EmptyState
         icon="trail-sign-outline"
         title={common.notFoundTitle}
@@ -16,6 +16,6 @@ export function NotFound({ body }: { body?: string }) {
       >
         <Button label={common.goHome} onPress={() => router.dismissTo('/')} />
       </EmptyState>
-    </Screen>
+    </ScrollScreen>
   );
 }

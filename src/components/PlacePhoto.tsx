@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getCategory, type Place } from '../domain/places/place';
 import { useStrings } from '../hooks/useStrings';
 import { useColors } from '../hooks/useTheme';
-import { CATEGORY_COLOR_NAMES, getTint, MOTION_DURATION_MS } from '../theme';
+import { CATEGORY_COLOR_NAMES, getTint, MOTION_DURATION_MS, spacing } from '../theme';
 import { CATEGORY_ICONS } from './CategoryPill';
 import { Icon } from './ui';
 
@@ -13,10 +13,12 @@ interface PlacePhotoProps {
   place: Place;
   style: StyleProp<ViewStyle>;
   iconSize?: number;
+  /** Rendered after the icon once the photo has failed. */
+  fallback?: ReactNode;
 }
 
 /** The category's icon stands in while the photo loads, and when it fails. */
-export function PlacePhoto({ place, style, iconSize = 48 }: PlacePhotoProps) {
+export function PlacePhoto({ place, style, iconSize = 48, fallback }: PlacePhotoProps) {
   const colors = useColors();
   const strings = useStrings();
   const [failedUrl, setFailedUrl] = useState('');
@@ -31,7 +33,9 @@ export function PlacePhoto({ place, style, iconSize = 48 }: PlacePhotoProps) {
       style={[styles.frame, { backgroundColor: getTint(colors[colorName]) }, style]}
     >
       <Icon name={CATEGORY_ICONS[category]} size={iconSize} color={colorName} />
-      {!hasFailed && (
+      {hasFailed ? (
+        fallback
+      ) : (
         <Image
           accessibilityLabel=""
           source={place.photoUrl}
@@ -47,5 +51,5 @@ export function PlacePhoto({ place, style, iconSize = 48 }: PlacePhotoProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  frame: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, overflow: 'hidden' },
 });

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStrings } from '../../hooks/useStrings';
 import { spacing } from '../../theme';
 import { AppText, Button, Panel } from '../ui';
@@ -15,10 +16,11 @@ interface PosterCardProps extends Omit<ComponentProps<typeof FramedPoster>, 'wid
 
 export function PosterCard({ isExporting, onExport, ...posterProps }: PosterCardProps) {
   const { poster } = useStrings().journal;
+  const isStacked = useHasLargeText();
   return (
-    <Panel style={styles.card}>
+    <Panel style={[styles.card, !isStacked && styles.row]}>
       <FramedPoster {...posterProps} width={THUMBNAIL_WIDTH} />
-      <View style={styles.text}>
+      <View style={[styles.text, !isStacked && styles.fill]}>
         <AppText role="heading" variant="bodyStrong">
           {poster.title}
         </AppText>
@@ -38,7 +40,9 @@ export function PosterCard({ isExporting, onExport, ...posterProps }: PosterCard
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 12 },
-  text: { flex: 1, gap: spacing.xs },
+  card: { gap: spacing.md, padding: 12 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: spacing.xs },
+  fill: { flex: 1 },
   description: { marginBottom: spacing.sm },
 });

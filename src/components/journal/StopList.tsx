@@ -3,6 +3,7 @@ import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Visit } from '../../domain/trips/trip';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStrings } from '../../hooks/useStrings';
 import { formatClockTime } from '../../i18n/formatNumbers';
 import { radii, spacing } from '../../theme';
@@ -15,6 +16,12 @@ function StopRow({ visit: { place, at }, index }: { visit: Visit; index: number 
   const router = useRouter();
   const openPlace = () =>
     router.navigate({ pathname: '/place/[placeId]', params: { placeId: place.placeId } });
+  const hasLargeText = useHasLargeText();
+  const time = (
+    <AppText isFigure variant="caption" color="foregroundSubtle" maxFontSizeMultiplier={1.2}>
+      {formatClockTime(at)}
+    </AppText>
+  );
   return (
     <Touchable onPress={openPlace} style={styles.row}>
       <View aria-hidden>
@@ -25,10 +32,9 @@ function StopRow({ visit: { place, at }, index }: { visit: Visit; index: number 
       </View>
       <View style={styles.name}>
         <PlaceName name={place.name} variant="bodyStrong" numberOfLines={2} />
+        {hasLargeText && time}
       </View>
-      <AppText isFigure variant="caption" color="foregroundSubtle" maxFontSizeMultiplier={1.2}>
-        {formatClockTime(at)}
-      </AppText>
+      {!hasLargeText && time}
       <Icon name="chevron-forward" size={16} color="foregroundSubtle" />
     </Touchable>
   );

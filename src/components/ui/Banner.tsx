@@ -1,10 +1,14 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { MIN_TARGET_SIZE, spacing, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Panel } from './Panel';
 import { Touchable } from './Touchable';
+
+/** A banner must leave room for the card or the list beneath it. */
+const MAX_FONT_SCALE = 1.5;
 
 interface BannerProps {
   icon: IconName;
@@ -15,17 +19,25 @@ interface BannerProps {
 }
 
 export function Banner({ icon, message, color = 'market', action, style }: BannerProps) {
+  const isStacked = useHasLargeText();
   return (
-    <Panel aria-live="polite" style={[styles.banner, style]}>
-      <View style={styles.content}>
+    <Panel aria-live="polite" style={[styles.banner, !isStacked && styles.row, style]}>
+      <View style={[styles.content, !isStacked && styles.fill]}>
         <Icon name={icon} size={18} color={color} />
-        <AppText variant="label" color={color} style={styles.message}>
+        <AppText
+          variant="label"
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.fill}
+        >
           {message}
         </AppText>
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label">{action.label}</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {action.label}
+          </AppText>
         </Touchable>
       )}
     </Panel>
@@ -33,16 +45,16 @@ export function Banner({ icon, message, color = 'market', action, style }: Banne
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', minHeight: 40 },
+  banner: { minHeight: 40 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  message: { flex: 1 },
+  fill: { flex: 1 },
   action: {
     justifyContent: 'center',
     alignItems: 'flex-end',

@@ -58,7 +58,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[text]} />}
       {icon && !isLoading && <Icon name={icon} color={text} />}
-      <AppText variant="bodyStrong" color={text} align="center" style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={text}
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.full,
   },
-  actions: { alignItems: 'center', gap: spacing.md, marginTop: spacing.md },
+  actions: { minWidth: 200, gap: spacing.md, marginTop: spacing.md },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useColors } from '../../hooks/useTheme';
-import { MIN_TARGET_SIZE, radii, spacing, type ColorName } from '../../theme';
+import { MIN_TARGET_SIZE, radii, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -34,7 +34,7 @@ export function IconButton({
     >
       <Icon name={icon} size={isLabelVisible ? 18 : 22} color={color} />
       {isLabelVisible && (
-        <AppText variant="label" color={color} maxFontSizeMultiplier={1.2}>
+        <AppText variant="label" color={color} allowFontScaling={false}>
           {label}
         </AppText>
       )}
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 1,
   },
-  labelled: { gap: 6, paddingHorizontal: spacing.md - 2 },
+  labelled: { gap: 6, paddingHorizontal: 12 },
 });

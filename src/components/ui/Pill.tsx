@@ -16,7 +16,7 @@ export function Pill({ label, icon, color = 'primaryForeground' }: PillProps) {
   return (
     <View style={[styles.pill, { backgroundColor: getTint(colors[color]) }]}>
       {icon && <Icon name={icon} size={15} color={color} />}
-      <AppText variant="label" color={color} style={styles.label}>
+      <AppText variant="label" color={color} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </AppText>
     </View>

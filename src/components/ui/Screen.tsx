@@ -20,11 +20,17 @@ export function useBottomPadding(): number {
   return Math.max(useSafeAreaInsets().bottom, spacing.sm) + spacing.sm;
 }
 
+/** Actions pinned above the home bar. Its hairline is the edge that content scrolls beneath. */
+export function Footer({ children }: PropsWithChildren) {
+  const borderColor = useColors().outline;
+  const paddingBottom = useBottomPadding();
+  return <View style={[styles.footer, { borderColor, paddingBottom }]}>{children}</View>;
+}
+
 /** Without a `footer` the content reaches the bottom edge, and pads itself by `useBottomPadding`. */
 export function Screen({ title, headerAction, footer, children }: ScreenProps) {
   const colors = useColors();
   const { top, left, right } = useSafeAreaInsets();
-  const bottomPadding = useBottomPadding();
   return (
     <View
       style={[
@@ -46,6 +52,7 @@ export function Screen({ title, headerAction, footer, children }: ScreenProps) {
               variant="heading"
               align="center"
               numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
               style={styles.title}
             >
               {title}
@@ -54,7 +61,7 @@ export function Screen({ title, headerAction, footer, children }: ScreenProps) {
           </View>
         )}
         <View style={styles.content}>{children}</View>
-        {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
+        {footer && <Footer>{footer}</Footer>}
       </View>
     </View>
   );
@@ -73,5 +80,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   headerAction: { minWidth: MIN_TARGET_SIZE },
   content: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: 12, borderTopWidth: 1 },
 });

@@ -16,4 +16,6 @@ export function ScrollScreen({ title, children }: PropsWithChildren<{ title: str
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg, padding: spacing.md } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.md },
+});

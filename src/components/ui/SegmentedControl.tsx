@@ -1,13 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useColors } from '../../hooks/useTheme';
 import { getTint, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Panel } from './Panel';
 import { Touchable } from './Touchable';
-
-/** From this font scale, three labels no longer fit side by side at 320 dp. */
-const STACKED_FONT_SCALE = 1.5;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -25,7 +23,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const { primaryForeground } = useColors();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const selectedStyle = {
     backgroundColor: getTint(primaryForeground),
     borderColor: primaryForeground,

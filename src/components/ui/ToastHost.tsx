@@ -42,6 +42,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: 52 },
+  banner: { justifyContent: 'center', minHeight: 52 },
   toast: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: spacing.lg },
 });

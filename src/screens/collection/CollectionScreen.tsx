@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useScreenSize } from '../../components/ScreenSize';
 import { Banner, Screen, useBottomPadding } from '../../components/ui';
 import { ROUTES } from '../../domain/roads/routeCatalogue';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
@@ -19,7 +20,8 @@ const MIN_COLUMN_COUNT = 2;
 const CELL_PADDING = spacing.xs;
 
 function useColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useScreenSize();
+  const { fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * spacing.md;
   return Math.max(
     MIN_COLUMN_COUNT,

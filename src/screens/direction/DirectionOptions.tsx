@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable, usePanelStyle } from '../../components/ui';
 import type { Route } from '../../domain/roads/routeCatalogue';
 import type { Direction } from '../../domain/trips/trip';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
 import { useColors } from '../../hooks/useTheme';
 import { getTint, spacing } from '../../theme';
@@ -29,10 +30,16 @@ export function DirectionOptions({ route, value, onChange }: DirectionOptionsPro
   const language = useLanguage();
   const { primaryForeground } = useColors();
   const panelStyle = usePanelStyle();
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="radiogroup" style={styles.options}>
+    <View
+      role="radiogroup"
+      aria-label={strings.title}
+      style={[styles.options, !hasLargeText && styles.row]}
+    >
       {OPTIONS_BY_AXIS[route.axis].map(({ direction, end, icon }) => {
         const isSelected = direction === value;
+        const captionColor = isSelected ? 'primaryForeground' : 'foregroundSubtle';
         const town = direction === 'forward' ? route.end : route.start;
         return (
           <Touchable
@@ -43,23 +50,20 @@ export function DirectionOptions({ route, value, onChange }: DirectionOptionsPro
             style={[
               panelStyle,
               styles.option,
+              !hasLargeText && styles.equalWidth,
               isSelected && {
                 borderColor: primaryForeground,
                 backgroundColor: getTint(primaryForeground),
               },
             ]}
           >
-            <Icon
-              name={icon}
-              size={22}
-              color={isSelected ? 'primaryForeground' : 'foregroundSubtle'}
-            />
-            <AppText variant="bodyStrong" style={styles.town}>
-              {strings.toward(town[language])}
-            </AppText>
-            <AppText variant="caption" color="foregroundSubtle">
-              {strings.ends[end]}
-            </AppText>
+            <AppText variant="bodyStrong">{strings.toward(town[language])}</AppText>
+            <View style={styles.end}>
+              <Icon name={icon} size={18} color={captionColor} />
+              <AppText variant="caption" color={captionColor} style={styles.caption}>
+                {strings.ends[end]}
+              </AppText>
+            </View>
           </Touchable>
         );
       })}
@@ -68,7 +72,10 @@ export function DirectionOptions({ route, value, onChange }: DirectionOptionsPro
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: spacing.sm },
-  option: { flex: 1, padding: 12, borderWidth: 2 },
-  town: { marginTop: spacing.xs },
+  options: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  equalWidth: { flex: 1 },
+  option: { justifyContent: 'space-between', gap: spacing.xs, padding: 12, borderWidth: 2 },
+  end: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  caption: { flexShrink: 1 },
 });

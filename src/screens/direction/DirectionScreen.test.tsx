@@ -61,7 +61,7 @@ it('hands the access point to a navigation app', async () => {
   app.services.linking.supportedSchemes = ['kakaomap'];
   await app.emitFix(offsetFromStart(30, 2));
 
-  await pressButton('Directions');
+  await pressButton('Navigate');
   await pressButton('KakaoMap');
 
   expect(app.services.linking.openedUrls).toEqual([

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotFound } from '../../components/NotFound';
+import { useScreenSize } from '../../components/ScreenSize';
 import { BackButton } from '../../components/ui';
 import { findRoute, type Route } from '../../domain/roads/routeCatalogue';
 import { getRouteLines } from '../../domain/roads/routeGeometry';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePosition } from '../../hooks/usePosition';
 import { useServices } from '../../hooks/useServices';
 import { useColors } from '../../hooks/useTheme';
@@ -19,8 +19,7 @@ function Direction({ route }: { route: Route }) {
   const colors = useColors();
   const { top, left, right } = useSafeAreaInsets();
   const position = usePosition();
-  const { size, onLayout } = useLayoutSize();
-  const isLandscape = size.width > size.height;
+  const { isLandscape } = useScreenSize();
   return (
     <View
       style={[
@@ -28,7 +27,6 @@ function Direction({ route }: { route: Route }) {
         isLandscape && styles.landscapeScreen,
         { backgroundColor: colors.mapWater },
       ]}
-      onLayout={onLayout}
     >
       <View style={styles.map}>
         <RouteMap route={route} position={position} />
@@ -61,7 +59,7 @@ const styles = StyleSheet.create({
   landscapeScreen: { flexDirection: 'row' },
   map: { flex: 1 },
   bottomPanel: {
-    maxHeight: '74%',
+    maxHeight: '70%',
     marginHorizontal: -1,
     borderWidth: 1,
     borderBottomWidth: 0,

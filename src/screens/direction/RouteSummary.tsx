@@ -7,12 +7,11 @@ import type { Coordinate } from '../../domain/geo/types';
 import type { NearbyRoute } from '../../domain/roads/nearbyRoutes';
 import type { Route } from '../../domain/roads/routeCatalogue';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { useNearbyRoutes } from '../../hooks/useNearbyRoutes';
+import { ON_ROAD_DISTANCE_M, useNearbyRoutes } from '../../hooks/useNearbyRoutes';
 import { useStrings } from '../../hooks/useStrings';
 import { formatDistance, formatKm } from '../../i18n/formatNumbers';
 import { selectDistanceByRoute } from '../../store/progress/progressSelectors';
 
-const ON_ROAD_DISTANCE_M = 100;
 const COMPASS_POINT_COUNT = 8;
 
 function AccessBanner({ routeId, accessPoint, distanceM, bearingDeg }: NearbyRoute) {

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Banner, Button, SwitchRow, useBottomPadding } from '../../components/ui';
+import { Banner, Button, Footer, SwitchRow } from '../../components/ui';
 import { getDistanceM } from '../../domain/geo/distance';
 import type { Route } from '../../domain/roads/routeCatalogue';
 import { getRouteEndpoints } from '../../domain/roads/routeGeometry';
@@ -29,7 +29,6 @@ function useDefaultDirection({ routeId }: Route): Direction {
 
 /** `header` scrolls with the options, and Start stays pinned below them. */
 export function TripForm({ route, header }: { route: Route; header: ReactNode }) {
-  const paddingBottom = useBottomPadding();
   const router = useRouter();
   const dispatch = useAppDispatch();
   const { device } = useServices();
@@ -66,7 +65,7 @@ export function TripForm({ route, header }: { route: Route; header: ReactNode })
           onChange={setVoiceOn}
         />
       </ScrollView>
-      <View style={[styles.actions, { paddingBottom }]}>
+      <Footer>
         {otherTrip && <Button label={strings.resume} onPress={() => router.dismissTo('/drive')} />}
         <Button
           variant={otherTrip ? 'secondary' : 'primary'}
@@ -74,12 +73,11 @@ export function TripForm({ route, header }: { route: Route; header: ReactNode })
           isLoading={start.isRunning}
           onPress={() => start.run()}
         />
-      </View>
+      </Footer>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
 });

@@ -41,8 +41,14 @@ function SideAction({ icon, label, color, onPress }: SideActionProps) {
   );
 }
 
+interface CardActionsProps {
+  place: Place;
+  isGoing: boolean;
+  isCompact: boolean;
+}
+
 /** "I'm going" records the visit, and its button then offers the navigation app. */
-export function CardActions({ place, isGoing }: { place: Place; isGoing: boolean }) {
+export function CardActions({ place, isGoing, isCompact }: CardActionsProps) {
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const colors = useColors();
@@ -69,7 +75,12 @@ export function CardActions({ place, isGoing }: { place: Place; isGoing: boolean
         onPress={isGoing ? () => setIsChoosingApp(true) : goToPlace}
         style={[styles.action, styles.mainAction, { backgroundColor: colors.primary }]}
       >
-        <AppText variant="subtitle" color="onPrimary" align="center" maxFontSizeMultiplier={1.2}>
+        <AppText
+          variant={isCompact ? 'heading' : 'subtitle'}
+          color="onPrimary"
+          align="center"
+          maxFontSizeMultiplier={1.2}
+        >
           {mainLabel}
         </AppText>
         {isGoing && (

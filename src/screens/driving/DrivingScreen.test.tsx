@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { act, screen } from 'expo-router/testing-library';
 
 import { createPlace } from '../../../dev/fixtures/createPlace';
@@ -5,6 +6,8 @@ import { getRelaunchOptions } from '../../../dev/testing/createTestApp';
 import { flushUpdates, pressButton, renderApp } from '../../../dev/testing/renderApp';
 import { offsetFromStart, START } from '../../../dev/testing/testRoads';
 import { DAY_MS } from '../../domain/time/koreanTime';
+import { DOUBLE_TAP_WINDOW_MS } from '../../hooks/useIsInDoubleTapWindow';
+import { RadarMap } from './RadarMap';
 
 const PLACE_NAME = 'Chuam Beach';
 const placeAhead = createPlace({ name: PLACE_NAME, ...offsetFromStart(5.2, 0.4) });
@@ -62,6 +65,12 @@ describe('the card', () => {
   it('gives the side of the road and the distance from it', async () => {
     await renderAfterSettingOff();
     expect(screen.getByText('On your right · 400 m off the road')).toBeOnTheScreen();
+  });
+
+  it('shows the road ahead when its photo fails to load', async () => {
+    await renderAfterSettingOff();
+    act(() => screen.UNSAFE_getByType(Image).props.onError());
+    expect(screen.UNSAFE_getByType(RadarMap).props.card.place.name).toBe(PLACE_NAME);
   });
 
   it('stays after Save, and shows the place as saved', async () => {
@@ -173,11 +182,12 @@ describe('the screen', () => {
 
   it('says that the radar works only in the foreground without "always"', async () => {
     await renderDriving({ permissions: { backgroundLocation: 'denied' } });
-    expect(screen.getByText('The radar works only while Gilmok is open')).toBeOnTheScreen();
+    expect(screen.getByText('Announcements work only while Gilmok is open')).toBeOnTheScreen();
   });
 
   it('is blocked, with a button to system settings, without location', async () => {
     await renderDriving({ permissions: { foregroundLocation: 'denied' } });
+    expect(screen.getByText('Location needed to see the road ahead')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 
@@ -217,10 +227,17 @@ describe('the screen', () => {
   it('opens the trip summary after End trip is confirmed', async () => {
     const app = await renderAfterSettingOff();
 
+    await flushUpdates(DOUBLE_TAP_WINDOW_MS);
     await pressButton('End trip');
     await pressButton('End and review');
 
     expect(app.getPathname()).toMatch(/^\/records\/.+\/edit$/);
+  });
+
+  it('ignores the second tap on Start, which lands on End trip', async () => {
+    await renderDriving();
+    await pressButton('End trip');
+    expect(screen.queryByText('End this trip?')).toBeNull();
   });
 
   it('redirects a stale link to Home', async () => {

@@ -1,13 +1,13 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LocationBlocked } from '../../components/LocationBlocked';
+import { useScreenSize } from '../../components/ScreenSize';
 import { useBottomPadding } from '../../components/ui';
-import type { Size } from '../../domain/geo/viewport';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useStrings } from '../../hooks/useStrings';
 import { useColors } from '../../hooks/useTheme';
 import { selectLocationAccess } from '../../store/location/locationSlice';
 import { selectRecord } from '../../store/records/recordsSlice';
@@ -22,19 +22,22 @@ import { useDrivingFeedback } from './useDrivingFeedback';
 
 const LANDSCAPE_RAIL_WIDTH = 196;
 
-function Radar({ screenSize }: { screenSize: Size }) {
+function Radar() {
   const isBlocked = useAppSelector((state) => selectLocationAccess(state) !== 'available');
   const card = useAppSelector(selectCard);
-  if (isBlocked) return <LocationBlocked />;
+  const { driving } = useStrings();
+  if (isBlocked) {
+    return (
+      <ScrollView contentContainerStyle={styles.blocked}>
+        <LocationBlocked title={driving.blockedTitle} body={driving.blockedBody} />
+      </ScrollView>
+    );
+  }
   return (
     <>
       <DrivingBanners />
       <View style={styles.fill}>
-        {card ? (
-          <PlaceCard key={card.place.placeId} card={card} screenSize={screenSize} />
-        ) : (
-          <RoadAhead />
-        )}
+        {card ? <PlaceCard key={card.place.placeId} card={card} /> : <RoadAhead />}
       </View>
     </>
   );
@@ -44,8 +47,7 @@ function Driving() {
   useDrivingFeedback();
   const colors = useColors();
   const { top, left, right } = useSafeAreaInsets();
-  const { size, onLayout } = useLayoutSize();
-  const isLandscape = size.width > size.height;
+  const { isLandscape } = useScreenSize();
   const screenStyle = {
     backgroundColor: colors.background,
     paddingTop: top + spacing.sm,
@@ -54,16 +56,13 @@ function Driving() {
     paddingLeft: left + spacing.md,
   };
   return (
-    <View
-      style={[styles.screen, isLandscape && styles.landscapeScreen, screenStyle]}
-      onLayout={onLayout}
-    >
+    <View style={[styles.screen, isLandscape && styles.landscapeScreen, screenStyle]}>
       <View style={isLandscape && styles.rail}>
         <StatusStrip isVertical={isLandscape} />
         {isLandscape && <TripControls />}
       </View>
       <View style={styles.radar}>
-        <Radar screenSize={size} />
+        <Radar />
       </View>
       {!isLandscape && <TripControls />}
     </View>
@@ -86,5 +85,6 @@ const styles = StyleSheet.create({
   landscapeScreen: { flexDirection: 'row', gap: spacing.md },
   rail: { width: LANDSCAPE_RAIL_WIDTH, justifyContent: 'space-between' },
   radar: { flex: 1, gap: spacing.sm },
+  blocked: { flexGrow: 1 },
   fill: { flex: 1 },
 });

@@ -5,21 +5,24 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { CategoryPill } from '../../components/CategoryPill';
 import { PlaceName } from '../../components/PlaceName';
 import { PlacePhoto } from '../../components/PlacePhoto';
+import { useScreenSize } from '../../components/ScreenSize';
 import { AppText, ProgressBar, Touchable, usePanelStyle } from '../../components/ui';
-import type { Size } from '../../domain/geo/viewport';
 import { getPlaceName } from '../../domain/places/placeName';
 import type { Card } from '../../domain/radar/card';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
 import { formatDistance } from '../../i18n/formatNumbers';
+import { selectRadar } from '../../store/trip/tripSlice';
 import { CATEGORY_COLOR_NAMES, MOTION_DURATION_MS, radii, spacing } from '../../theme';
 import { CardActions } from './CardActions';
+import { RadarMap } from './RadarMap';
 
 const BESIDE_ROAD_DISTANCE_M = 100;
 
 /** On a shorter screen the type drops one size, to leave room for the photo. */
 const COMPACT_SCREEN_HEIGHT = 640;
 
-/** A name of more characters drops one type size, to stay within two lines. */
+/** A name of more characters drops one type size. */
 const LONG_NAME_LENGTH = { ko: 16, en: 30 };
 
 function CardSummary({ card, isCompact }: { card: Card; isCompact: boolean }) {
@@ -47,7 +50,7 @@ function CardSummary({ card, isCompact }: { card: Card; isCompact: boolean }) {
       <PlaceName
         name={place.name}
         variant={isNameLong || isCompact ? 'title' : 'headline'}
-        numberOfLines={2}
+        numberOfLines={isCompact ? 3 : 4}
       />
       {reason && (
         <AppText
@@ -65,10 +68,21 @@ function CardSummary({ card, isCompact }: { card: Card; isCompact: boolean }) {
   );
 }
 
+/** Replaces a photo that failed to load. */
+function CardMap({ card }: { card: Card }) {
+  const radar = useAppSelector(selectRadar);
+  if (!radar?.position) return null;
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <RadarMap radar={radar} position={radar.position} card={card} />
+    </View>
+  );
+}
+
 /** The photo takes whatever room the text and the actions leave, and the actions never scroll away. */
-export function PlaceCard({ card, screenSize }: { card: Card; screenSize: Size }) {
-  const isLandscape = screenSize.width > screenSize.height;
-  const isCompact = !isLandscape && screenSize.height < COMPACT_SCREEN_HEIGHT;
+export function PlaceCard({ card }: { card: Card }) {
+  const { height, isLandscape } = useScreenSize();
+  const isCompact = !isLandscape && height < COMPACT_SCREEN_HEIGHT;
   const router = useRouter();
   const { driving } = useStrings();
   const panelStyle = usePanelStyle();
@@ -82,9 +96,15 @@ export function PlaceCard({ card, screenSize }: { card: Card; screenSize: Size }
       style={[panelStyle, styles.card, isLandscape && styles.landscapeCard]}
     >
       <Touchable accessible={false} role="none" onPress={openDetail} style={styles.photo}>
-        <PlacePhoto place={place} style={StyleSheet.absoluteFill} iconSize={64} />
+        <PlacePhoto
+          place={place}
+          style={StyleSheet.absoluteFill}
+          fallback={<CardMap card={card} />}
+        />
       </Touchable>
-      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+      <View
+        style={[styles.body, isCompact && styles.compactBody, isLandscape && styles.landscapeBody]}
+      >
         <ScrollView bounces={false}>
           <Touchable
             accessibilityHint={driving.openDetail}
@@ -98,7 +118,7 @@ export function PlaceCard({ card, screenSize }: { card: Card; screenSize: Size }
           share={1 - distanceM / initialDistanceM}
           color={CATEGORY_COLOR_NAMES[category]}
         />
-        <CardActions place={place} isGoing={card.isGoing} />
+        <CardActions place={place} isGoing={card.isGoing} isCompact={isCompact} />
       </View>
     </Animated.View>
   );
@@ -109,6 +129,7 @@ const styles = StyleSheet.create({
   landscapeCard: { flexDirection: 'row' },
   photo: { flex: 1 },
   body: { flexShrink: 1, gap: 12, padding: spacing.md, paddingTop: 12 },
+  compactBody: { gap: spacing.sm, padding: 12, paddingTop: spacing.sm },
   landscapeBody: { width: '64%' },
   summary: { gap: spacing.xs },
   etaRow: {

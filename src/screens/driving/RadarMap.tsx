@@ -2,20 +2,23 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
+import { CATEGORY_ICONS } from '../../components/CategoryPill';
 import { GlowLine } from '../../components/map/GlowLine';
 import { LandLayer } from '../../components/map/LandLayer';
 import { RoadLayer } from '../../components/map/RoadLayer';
 import { PositionDot } from '../../components/PositionDot';
+import { Icon } from '../../components/ui';
 import { getBoundsAround } from '../../domain/geo/distance';
 import { toPosition, type Coordinate } from '../../domain/geo/types';
 import { fitViewport, type Size, type Viewport } from '../../domain/geo/viewport';
+import type { Card } from '../../domain/radar/card';
 import { getLookaheadLine } from '../../domain/radar/lookahead';
 import type { RadarState } from '../../domain/radar/radarState';
 import { useAnchor } from '../../hooks/useAnchor';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { useColors } from '../../hooks/useTheme';
-import { spacing } from '../../theme';
+import { CATEGORY_COLOR_NAMES, radii, spacing } from '../../theme';
 
 const VIEW_RADIUS_M = 8000;
 
@@ -28,6 +31,8 @@ const CANVAS_PADDING = {
   bottom: CANVAS_MARGIN,
   left: CANVAS_MARGIN,
 };
+
+const MARKER_SIZE = 32;
 
 const RING_RADIUS_SHARES = [0.34, 0.67, 1];
 
@@ -46,7 +51,7 @@ const BaseMap = memo(function BaseMap({ viewport }: { viewport: Viewport }) {
 /** The range rings, and a vignette that fades the map into the screen. */
 const Scope = memo(function Scope({ width, height }: Size) {
   const colors = useColors();
-  const radius = Math.min(width, height) / 2 - spacing.md;
+  const radius = Math.max(Math.min(width, height) / 2 - spacing.md, 0);
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Defs>
@@ -71,8 +76,25 @@ const Scope = memo(function Scope({ width, height }: Size) {
   );
 });
 
+function PlaceMarker({ card, viewport }: { card: Card; viewport: Viewport }) {
+  const backgroundColor = useColors()[CATEGORY_COLOR_NAMES[card.category]];
+  const { x, y } = viewport.project(toPosition(card.place));
+  return (
+    <View style={[styles.marker, { backgroundColor, left: x, top: y }]}>
+      <Icon name={CATEGORY_ICONS[card.category]} size={16} color="background" />
+    </View>
+  );
+}
+
+interface RadarMapProps {
+  radar: RadarState;
+  position: Coordinate;
+  /** Its place is marked. */
+  card?: Card;
+}
+
 /** The road ahead, drawn from the bundled geometry: no tile request can trace the car. */
-export function RadarMap({ radar, position }: { radar: RadarState; position: Coordinate }) {
+export function RadarMap({ radar, position, card }: RadarMapProps) {
   const colors = useColors();
   const { roadNetwork } = useServices();
   const { size, isMeasured, onLayout } = useLayoutSize();
@@ -104,6 +126,7 @@ export function RadarMap({ radar, position }: { radar: RadarState; position: Coo
                 strokeWidth={5}
               />
             </Svg>
+            {card && <PlaceMarker card={card} viewport={viewport} />}
           </View>
           <Scope {...size} />
           <PositionDot />
@@ -120,6 +143,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginHorizontal: -spacing.md,
     overflow: 'hidden',
+  },
+  marker: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    margin: -MARKER_SIZE / 2,
+    borderRadius: radii.full,
   },
   canvas: { position: 'absolute', top: 0, left: 0 },
 });

@@ -13,6 +13,9 @@ import { spacing } from '../../theme';
 
 const NO_VALUE = '–';
 
+/** Larger figures would run together at 320 dp. */
+const MAX_FONT_SCALE = 1.1;
+
 /** Both shields of a shared stretch; off the national roads, the last one in outline. */
 function RoadShields() {
   const road = useAppSelector((state) => selectRadar(state)?.road);
@@ -22,10 +25,10 @@ function RoadShields() {
     <View style={styles.shields}>
       <RouteShield
         routeId={road?.routeId ?? followedRouteId}
-        width={otherRouteId ? 56 : 76}
+        width={otherRouteId ? 50 : 76}
         isMuted={!road}
       />
-      {otherRouteId && <RouteShield routeId={otherRouteId} width={40} />}
+      {otherRouteId && <RouteShield routeId={otherRouteId} width={34} />}
     </View>
   );
 }
@@ -51,20 +54,21 @@ export function StatusStrip({ isVertical }: { isVertical: boolean }) {
   const sunset = useAppSelector((state) => position && selectNextSunset(state, position, now));
   const isTomorrow = sunset && getKoreanDate(sunset) !== getKoreanDate(now);
   const isSpeedKnown = position && now - position.at < MINUTE_MS;
-  const align = isVertical ? 'left' : 'center';
-  const variant = isVertical ? 'display' : 'title';
+  const figureProps = {
+    align: isVertical ? 'left' : 'center',
+    variant: isVertical ? 'display' : 'title',
+    maxFontScale: MAX_FONT_SCALE,
+  } as const;
 
   const figures = (
     <>
       <Statistic
-        align={align}
-        variant={variant}
+        {...figureProps}
         value={isSpeedKnown ? String(Math.round(position.speedKmh)) : NO_VALUE}
         caption={driving.speedUnit}
       />
       <Statistic
-        align={align}
-        variant={variant}
+        {...figureProps}
         value={sunset ? formatClockTime(sunset) : NO_VALUE}
         caption={isTomorrow ? driving.sunsetTomorrow : driving.sunset}
       />

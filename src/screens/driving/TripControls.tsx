@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Dialog, IconButton } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsInDoubleTapWindow } from '../../hooks/useIsInDoubleTapWindow';
 import { useStrings } from '../../hooks/useStrings';
 import { endTrip } from '../../store/trip/tripThunks';
 import { spacing } from '../../theme';
@@ -14,6 +15,8 @@ export function TripControls() {
   const dispatch = useAppDispatch();
   const { driving, common } = useStrings();
   const [isConfirming, setIsConfirming] = useState(false);
+  // End trip appears where Start was.
+  const isInDoubleTapWindow = useIsInDoubleTapWindow();
   const end = useAsyncAction(async () => {
     setIsConfirming(false);
     await dispatch(endTrip());
@@ -31,6 +34,7 @@ export function TripControls() {
         size="regular"
         label={driving.endTrip}
         isLoading={end.isRunning}
+        isDisabled={isInDoubleTapWindow}
         onPress={() => setIsConfirming(true)}
         style={styles.endButton}
       />

@@ -9,12 +9,12 @@ import type { Coordinate } from '../../domain/geo/types';
 import { NEARBY_RADIUS_M } from '../../domain/roads/nearbyRoutes';
 import { getRouteLines } from '../../domain/roads/routeGeometry';
 import { useAnchor } from '../../hooks/useAnchor';
+import { useNearbyRoutes } from '../../hooks/useNearbyRoutes';
 import { useServices } from '../../hooks/useServices';
 import { useColors } from '../../hooks/useTheme';
 import type { MapMarker } from '../../services/interfaces/map';
 import { MIN_TARGET_SIZE, spacing } from '../../theme';
 import { placeShields } from './placeShields';
-import { useNearbyRoutes } from '../../hooks/useNearbyRoutes';
 
 /** The camera does not follow the car, so that tile requests cannot trace it. */
 const RECENTER_DISTANCE_M = 3000;
@@ -58,7 +58,7 @@ export function HomeMap({ position, sheetHeight, onTilesUnavailable }: HomeMapPr
         top: insets.top + MIN_TARGET_SIZE + spacing.md,
         right: spacing.md,
         bottom: sheetHeight + spacing.sm,
-        left: spacing.md,
+        left: insets.left + spacing.md,
       }}
       lines={lines}
       lineColor={colors.primaryForeground}

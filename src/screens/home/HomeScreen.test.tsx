@@ -20,6 +20,12 @@ describe('road list', () => {
     );
   });
 
+  it('says "Here" in place of a distance for the road that the user is on', async () => {
+    const app = await renderApp();
+    await app.emitFix(offsetFromStart(40));
+    expect(screen.getByRole('button', { name: /Busan – Goseong/ })).toHaveTextContent(/Here/);
+  });
+
   it('says that it is locating until the first fix', async () => {
     await renderApp();
     expect(screen.getByText('Finding where you are…')).toBeOnTheScreen();
@@ -108,8 +114,8 @@ describe('permissions', () => {
   });
 
   it.each([
-    [{ isLocationPrecise: false }, 'The radar needs precise location'],
-    [{ backgroundLocation: 'denied' }, 'The radar works only while Gilmok is open'],
+    [{ isLocationPrecise: false }, 'Announcements need precise location'],
+    [{ backgroundLocation: 'denied' }, 'Announcements work only while Gilmok is open'],
     [{ notifications: 'denied' }, 'Notifications are off, so cards stay inside the app'],
   ])('shows a banner for %j', async (permissions, expectedMessage) => {
     await renderApp({ permissions });

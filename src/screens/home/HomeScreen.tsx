@@ -2,33 +2,52 @@ import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenSize } from '../../components/ScreenSize';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePosition } from '../../hooks/usePosition';
+import { selectLocationAccess } from '../../store/location/locationSlice';
 import { selectSettings } from '../../store/settings/settingsSlice';
 import { HomeMap } from './HomeMap';
 import { HomeMenu } from './HomeMenu';
 import { RoadPicker } from './RoadPicker';
-import { RoadSheet } from './RoadSheet';
+import { RoadSheet, RoadSidePanel } from './RoadSheet';
 
 const SHEET_HEIGHT_SHARE = 0.47;
+
+/** Keeps the button of the blocked state in view on a short screen. */
+const BLOCKED_SHEET_MIN_HEIGHT = 340;
 
 function Home() {
   const position = usePosition();
   const [areTilesUnavailable, setAreTilesUnavailable] = useState(false);
-  const { size, onLayout } = useLayoutSize();
-  const sheetHeight = Math.round(size.height * SHEET_HEIGHT_SHARE);
+  const isBlocked = useAppSelector((state) => selectLocationAccess(state) !== 'available');
+  const { height, isLandscape } = useScreenSize();
+  const sheetHeight = Math.max(
+    Math.round(height * SHEET_HEIGHT_SHARE),
+    isBlocked ? BLOCKED_SHEET_MIN_HEIGHT : 0,
+  );
+  const picker = (
+    <RoadPicker
+      position={position}
+      isBlocked={isBlocked}
+      areTilesUnavailable={areTilesUnavailable}
+    />
+  );
   return (
-    <View style={styles.screen} onLayout={onLayout}>
-      <HomeMap
-        position={position}
-        sheetHeight={sheetHeight}
-        onTilesUnavailable={setAreTilesUnavailable}
-      />
-      <HomeMenu isCompact={size.width < 370} />
-      <RoadSheet collapsedHeight={sheetHeight}>
-        <RoadPicker position={position} areTilesUnavailable={areTilesUnavailable} />
-      </RoadSheet>
+    <View style={styles.screen}>
+      <View style={styles.map}>
+        <HomeMap
+          position={position}
+          sheetHeight={isLandscape ? 0 : sheetHeight}
+          onTilesUnavailable={setAreTilesUnavailable}
+        />
+        <HomeMenu />
+      </View>
+      {isLandscape ? (
+        <RoadSidePanel>{picker}</RoadSidePanel>
+      ) : (
+        <RoadSheet collapsedHeight={sheetHeight}>{picker}</RoadSheet>
+      )}
     </View>
   );
 }
@@ -38,4 +57,7 @@ export function HomeScreen() {
   return isOnboarded ? <Home /> : <Redirect href="/onboarding" />;
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  map: { flex: 1 },
+});

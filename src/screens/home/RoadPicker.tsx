@@ -5,14 +5,12 @@ import { PermissionBanner } from '../../components/PermissionBanner';
 import { AppText, Banner, Headline } from '../../components/ui';
 import type { Coordinate } from '../../domain/geo/types';
 import { NEARBY_RADIUS_M, type NearbyRoute } from '../../domain/roads/nearbyRoutes';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useNearbyRoutes } from '../../hooks/useNearbyRoutes';
 import { useStrings } from '../../hooks/useStrings';
 import type { Strings } from '../../i18n';
-import { selectLocationAccess } from '../../store/location/locationSlice';
 import { spacing } from '../../theme';
 import { RoadRow, RoadRowSkeleton } from './RoadRow';
 import { TripNotices } from './TripNotices';
-import { useNearbyRoutes } from '../../hooks/useNearbyRoutes';
 import { useRoadHints } from './useRoadHints';
 
 function describeRoutes(routes: NearbyRoute[], home: Strings['home']): string {
@@ -32,18 +30,18 @@ function RoadList({ position, routes }: { position: Coordinate; routes: NearbyRo
 
 interface RoadPickerProps {
   position: Coordinate | null;
+  isBlocked: boolean;
   areTilesUnavailable: boolean;
 }
 
-export function RoadPicker({ position, areTilesUnavailable }: RoadPickerProps) {
-  const { home } = useStrings();
+export function RoadPicker({ position, isBlocked, areTilesUnavailable }: RoadPickerProps) {
+  const { home, permissions } = useStrings();
   const routes = useNearbyRoutes(position);
-  const isBlocked = useAppSelector((state) => selectLocationAccess(state) !== 'available');
   return (
     <>
       <TripNotices />
       {isBlocked ? (
-        <LocationBlocked />
+        <LocationBlocked title={permissions.locationNeeded} body={permissions.locationNeededBody} />
       ) : (
         <>
           <View style={styles.header}>

@@ -7,6 +7,8 @@ import { getPlaceName } from '../../domain/places/placeName';
 import type { RoadHint } from '../../domain/places/roadHint';
 import type { NearbyRoute } from '../../domain/roads/nearbyRoutes';
 import { findRoute } from '../../domain/roads/routeCatalogue';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { ON_ROAD_DISTANCE_M } from '../../hooks/useNearbyRoutes';
 import { useLanguage, useStrings } from '../../hooks/useStrings';
 import { useColors } from '../../hooks/useTheme';
 import { formatDistance } from '../../i18n/formatNumbers';
@@ -38,9 +40,16 @@ interface RoadRowProps {
 export function RoadRow({ nearbyRoute: { routeId, distanceM }, hint }: RoadRowProps) {
   const router = useRouter();
   const language = useLanguage();
+  const { home } = useStrings();
   const panelStyle = usePanelStyle();
   const route = findRoute(routeId);
+  const hasLargeText = useHasLargeText();
   if (!route) return null;
+  const distance = (
+    <AppText isFigure variant="label" color="foregroundSubtle">
+      {distanceM < ON_ROAD_DISTANCE_M ? home.onRoad : formatDistance(distanceM)}
+    </AppText>
+  );
   return (
     <Touchable
       onPress={() => router.navigate({ pathname: '/road/[routeId]', params: { routeId } })}
@@ -49,11 +58,10 @@ export function RoadRow({ nearbyRoute: { routeId, distanceM }, hint }: RoadRowPr
       <RouteShield routeId={routeId} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{`${route.start[language]} – ${route.end[language]}`}</AppText>
+        {hasLargeText && distance}
         {hint && <HintText {...hint} />}
       </View>
-      <AppText isFigure variant="label" color="foregroundSubtle">
-        {formatDistance(distanceM)}
-      </AppText>
+      {!hasLargeText && distance}
     </Touchable>
   );
 }

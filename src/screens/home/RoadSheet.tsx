@@ -1,11 +1,31 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useMemo, type PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomPadding } from '../../components/ui';
 import { useColors } from '../../hooks/useTheme';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
+
+/** Replaces the sheet in landscape. */
+export function RoadSidePanel({ children }: PropsWithChildren) {
+  const colors = useColors();
+  const { top, right } = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  return (
+    <View
+      style={[
+        styles.sidePanel,
+        { backgroundColor: colors.background, borderColor: colors.outline },
+        { paddingTop: top, paddingRight: right },
+      ]}
+    >
+      <ScrollView contentContainerStyle={[styles.content, styles.sideContent, { paddingBottom }]}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
 
 export function RoadSheet({
   collapsedHeight,
@@ -46,4 +66,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
+  sidePanel: { width: '55%', borderLeftWidth: 1 },
+  sideContent: { flexGrow: 1, paddingTop: spacing.md },
 });

@@ -13,7 +13,8 @@ const PREVIEW_ASPECT_RATIO = 16 / 9;
 
 export function CoverField({ draft }: { draft: DraftState }) {
   const { permissions } = useServices();
-  const { editor, record } = useStrings().journal;
+  const strings = useStrings();
+  const { editor, record } = strings.journal;
   const { coverUri, removeCover } = draft;
   const { pickCover, isPicking, isDenied } = draft.coverPicker;
   const openSettings = useAsyncAction(() => permissions.openAppSettings(), editor.settingsFailed);
@@ -40,7 +41,7 @@ export function CoverField({ draft }: { draft: DraftState }) {
         <Banner
           icon="lock-closed-outline"
           message={editor.coverDenied}
-          action={{ label: editor.openSettings, onPress: () => openSettings.run() }}
+          action={{ label: strings.permissions.openSettings, onPress: () => openSettings.run() }}
         />
       )}
       {!isDenied && !coverUri && (

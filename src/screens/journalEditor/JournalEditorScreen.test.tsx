@@ -10,6 +10,7 @@ import {
 } from '../../../dev/testing/journalTrips';
 import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
 import { offsetFromStart, START } from '../../../dev/testing/testRoads';
+import { DOUBLE_TAP_WINDOW_MS } from '../../hooks/useIsInDoubleTapWindow';
 
 const DEFAULT_TITLE = 'Wednesday afternoon on Route 7';
 const PICKED_URI = 'file:///cache/picked.jpg';
@@ -29,6 +30,7 @@ it('acceptance check 9: a saved trip is listed with its cover, and its poster is
   const app = await renderApp({ places: [STOP_PLACE], prepare: ({ startTrip }) => startTrip() });
   await app.drive(START, offsetFromStart(2));
   await pressButton("I'm going");
+  await flushUpdates(DOUBLE_TAP_WINDOW_MS);
   await pressButton('End trip');
   await pressButton('End and review');
   await flushUpdates();
@@ -164,7 +166,7 @@ describe('cover', () => {
 
   it('links to the system settings when the permission is denied', async () => {
     const app = await renderEditor({}, { permissions: { photoLibrary: 'denied' } });
-    await pressButton('Open Settings');
+    await pressButton('Open settings');
     expect(app.services.permissions.openedSettings).toEqual(['app']);
   });
 });

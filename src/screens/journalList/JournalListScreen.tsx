@@ -2,13 +2,13 @@ import { useRouter } from 'expo-router';
 import { useMemo } from 'react';
 import { ActivityIndicator, SectionList, StyleSheet } from 'react-native';
 
+import { EmptyList } from '../../components/EmptyList';
 import { AppText, Banner, IconButton, Screen, useBottomPadding } from '../../components/ui';
 import { groupByMonth } from '../../domain/journal/groupByMonth';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useStrings } from '../../hooks/useStrings';
 import { useColors } from '../../hooks/useTheme';
 import { spacing } from '../../theme';
-import { NoRecords } from './NoRecords';
 import { RecordCard } from './RecordCard';
 import { useRecordPages } from './useRecordPages';
 
@@ -53,7 +53,16 @@ export function JournalListScreen() {
             <Banner icon="warning-outline" message={common.unreadableData} />
           ) : null
         }
-        ListEmptyComponent={hasMore ? null : <NoRecords />}
+        ListEmptyComponent={
+          hasMore ? null : (
+            <EmptyList
+              icon="book-outline"
+              title={journal.list.emptyTitle}
+              body={journal.list.emptyBody}
+              privacyNote={journal.list.privacyNote}
+            />
+          )
+        }
         ListFooterComponent={
           hasMore ? (
             <ActivityIndicator aria-label={common.loading} color={colors.foregroundSubtle} />

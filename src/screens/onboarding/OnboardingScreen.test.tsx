@@ -132,7 +132,7 @@ describe('feedback', () => {
     ['foregroundLocation', 'granted', 'Location is on'],
     ['foregroundLocation', 'denied', "Nearby roads can't be found"],
     ['backgroundLocation', 'granted', 'Gilmok will keep speaking beside other apps'],
-    ['backgroundLocation', 'denied', 'The radar will work only while Gilmok is open'],
+    ['backgroundLocation', 'denied', 'Announcements will work only while Gilmok is open'],
     ['notifications', 'granted', 'Notifications are on'],
     ['notifications', 'denied', 'Cards will stay inside the app'],
   ])('follows %s being %s', async (kind, answer, expectedMessage) => {
@@ -149,7 +149,7 @@ describe('feedback', () => {
 
     await pressMainButton();
 
-    expect(screen.getByText('The radar needs precise location')).toBeOnTheScreen();
+    expect(screen.getByText('Announcements need precise location')).toBeOnTheScreen();
   });
 
   it('links a denial to system settings', async () => {
@@ -196,7 +196,7 @@ describe('finishing', () => {
   it.each([
     [{ foregroundLocation: 'denied' }, 'Location needed to find nearby roads'],
     [{ foregroundLocation: 'undetermined' }, 'Location needed to find nearby roads'],
-    [{ backgroundLocation: 'denied' }, 'The radar works only while Gilmok is open'],
+    [{ backgroundLocation: 'denied' }, 'Announcements work only while Gilmok is open'],
     [{ notifications: 'denied' }, 'Notifications are off, so cards stay inside the app'],
   ])("shows Home's notice after the answer %j", async (answers, expectedMessage) => {
     await renderFirstLaunch({ answers });

@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { Button } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsInDoubleTapWindow } from '../../hooks/useIsInDoubleTapWindow';
 import { useServices } from '../../hooks/useServices';
 import { useStrings } from '../../hooks/useStrings';
 import { selectPermissions } from '../../store/location/locationSlice';
@@ -15,23 +16,11 @@ import type { PermissionStepKind } from './permissionSteps';
 import { StepIndicator } from './StepIndicator';
 import { StepLayout } from './StepLayout';
 
-const DOUBLE_TAP_WINDOW_MS = 300;
-
 const ILLUSTRATIONS = {
   foregroundLocation: <RadarIllustration />,
   backgroundLocation: <NavigationIllustration />,
   notifications: <NotificationIllustration />,
 };
-
-/** The previous step's button was in the same spot, and its second tap must not open a prompt. */
-function useIsInDoubleTapWindow(): boolean {
-  const [isInWindow, setIsInWindow] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsInWindow(false), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isInWindow;
-}
 
 interface PermissionStepProps {
   kind: PermissionStepKind;

@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScreenSize } from '../../components/ScreenSize';
 import { AppText, Headline, useBottomPadding } from '../../components/ui';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme';
 
-/** Below this window height the type steps down, so that the text is read without scrolling. */
-const COMPACT_HEIGHT = 700;
+/** Below this screen height the type steps down, so that the text is read without scrolling. */
+const COMPACT_HEIGHT = 680;
 
 interface StepLayoutProps extends PropsWithChildren {
   illustration: ReactNode;
@@ -18,10 +19,9 @@ interface StepLayoutProps extends PropsWithChildren {
 
 /** The illustration takes the room that the text leaves: above it, or beside it in landscape. */
 export function StepLayout({ illustration, title, body, footer, children }: StepLayoutProps) {
-  const { width, height } = useWindowDimensions();
+  const { height, isLandscape } = useScreenSize();
   const { top, left, right } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
-  const isLandscape = width > height;
   const isCompact = height < COMPACT_HEIGHT;
   const paddingHorizontal = isCompact ? spacing.md : spacing.lg;
   const picture = (

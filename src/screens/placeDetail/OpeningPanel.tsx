@@ -23,6 +23,9 @@ const STATUS_COLORS = {
   unknown: 'foregroundSubtle',
 } as const;
 
+/** The provider's ways of writing "no closed days". */
+const NEVER_CLOSED_PATTERN = /^(연중 ?(무휴|개방)|무휴|없음)$/;
+
 interface Row {
   icon: IconName;
   text: string;
@@ -75,12 +78,12 @@ function listDateRows(
     );
     rows.push({ icon: 'calendar-outline', text: [...new Set(dates)].join(' – ') });
   }
-  if (closedInfo)
-    rows.push({
-      icon: 'moon-outline',
-      text: placeDetail.closedDays,
-      caption: formatOpeningText(closedInfo),
-    });
+  const closedText = formatOpeningText(closedInfo ?? '');
+  if (NEVER_CLOSED_PATTERN.test(closedText)) {
+    rows.push({ icon: 'checkmark-circle-outline', text: placeDetail.neverClosed });
+  } else if (closedText) {
+    rows.push({ icon: 'moon-outline', text: placeDetail.closedDays, caption: closedText });
+  }
   return rows;
 }
 

@@ -50,10 +50,18 @@ it.each([
 it.each([
   ['08:00~19:00', 'Open now'],
   ['06:00~12:00', 'Closed now'],
-  ['점포별 상이', 'Check the hours'],
+  ['점포별 상이', 'Check before you go'],
 ])('for openInfo "%s" shows "%s"', async (openInfo, expectedStatus) => {
   await renderDetail({ openInfo });
   expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+});
+
+it.each([
+  ['연중무휴', 'Open all year'],
+  ['매주 월요일', 'Closed days'],
+])('for closedInfo "%s" shows "%s"', async (closedInfo, expectedText) => {
+  await renderDetail({ closedInfo });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('opens a place that is sought together with it', async () => {

@@ -43,15 +43,23 @@ function PlaceActions({ place }: { place: Place }) {
 }
 
 function PlaceDetail({ place }: { place: Place }) {
-  const { placeDetail } = useStrings();
+  const strings = useStrings();
   return (
     <Screen footer={<PlaceActions place={place} />}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.photoBlock}>
-          <PlacePhoto place={place} style={styles.photo} iconSize={64} />
+          <PlacePhoto
+            place={place}
+            style={styles.photo}
+            fallback={
+              <AppText variant="caption" color="foregroundSubtle">
+                {strings.place.photoUnavailable}
+              </AppText>
+            }
+          />
           {place.photoCredit && (
             <AppText variant="footnote" color="foregroundSubtle" align="right">
-              {placeDetail.photoCredit(place.photoCredit)}
+              {strings.placeDetail.photoCredit(place.photoCredit)}
             </AppText>
           )}
         </View>
@@ -76,10 +84,10 @@ export function PlaceDetailScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },
   photoBlock: { gap: spacing.xs },
-  photo: { aspectRatio: 3 / 2, maxHeight: 300, width: '100%', borderRadius: radii.xl },
-  backButton: { position: 'absolute', top: spacing.sm, left: spacing.lg },
+  photo: { aspectRatio: 16 / 9, maxHeight: 220, width: '100%', borderRadius: radii.xl },
+  backButton: { position: 'absolute', top: spacing.md, left: spacing.lg },
   actions: { flexDirection: 'row', gap: spacing.sm },
   mainAction: { flex: 1 },
 });

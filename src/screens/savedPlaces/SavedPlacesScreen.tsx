@@ -1,9 +1,8 @@
 import { FlatList, StyleSheet } from 'react-native';
 
+import { EmptyList } from '../../components/EmptyList';
 import {
   AppText,
-  EmptyState,
-  Pill,
   Screen,
   showErrorToast,
   showSuccessToast,
@@ -43,30 +42,34 @@ export function SavedPlacesScreen() {
   const removePlace = useRemoveWithUndo();
   return (
     <Screen title={saved.title}>
-      {savedPlaces.length === 0 ? (
-        <EmptyState icon="bookmark-outline" title={saved.emptyTitle} body={saved.emptyBody}>
-          <Pill icon="lock-closed" label={saved.privacyNote} />
-        </EmptyState>
-      ) : (
-        <FlatList
-          data={savedPlaces}
-          keyExtractor={({ place }) => place.placeId}
-          renderItem={({ item }) => (
-            <SavedPlaceRow savedPlace={item} onRemove={() => removePlace(item)} />
-          )}
-          ListFooterComponent={
+      <FlatList
+        data={savedPlaces}
+        keyExtractor={({ place }) => place.placeId}
+        renderItem={({ item }) => (
+          <SavedPlaceRow savedPlace={item} onRemove={() => removePlace(item)} />
+        )}
+        ListEmptyComponent={
+          <EmptyList
+            icon="bookmark-outline"
+            title={saved.emptyTitle}
+            body={saved.emptyBody}
+            privacyNote={saved.privacyNote}
+          />
+        }
+        ListFooterComponent={
+          savedPlaces.length > 0 ? (
             <AppText variant="footnote" color="foregroundSubtle" align="center" style={styles.hint}>
               {saved.swipeHint}
             </AppText>
-          }
-          contentContainerStyle={[styles.list, { paddingBottom }]}
-        />
-      )}
+          ) : null
+        }
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  list: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   hint: { marginTop: spacing.sm },
 });

@@ -192,7 +192,7 @@ describe('clear all data', () => {
 
   async function confirmClear() {
     await press('button', 'Clear all data');
-    await press('button', 'Erase everything');
+    await press('button', 'Clear everything');
   }
 
   it('erases nothing when cancelled', async () => {
@@ -229,7 +229,7 @@ describe('clear all data', () => {
 
     await confirmClear();
 
-    expect(screen.getByText(/Couldn't erase everything/)).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn't clear everything/)).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/settings');
   });
 });

@@ -57,12 +57,12 @@ export const about = {
       publicData: {
         title: 'Public Data Portal',
         subtitle: 'apis.data.go.kr · api.data.go.kr',
-        body: 'Sees which squares of about 10\u00a0km you are in or heading for. Gilmok asks for lists by province and district, for the hours of a whole square’s places, and for the sunset at its centre. Requests name the app and your phone’s platform, never you.',
+        body: "Sees which squares of about 10\u00a0km you are in or heading for. Gilmok asks for lists by province and district, for the hours of a whole square's places, and for the sunset at its centre. Requests name the app and your phone's platform, never you.",
       },
       photos: {
         title: 'Korea Tourism Organization',
         subtitle: 'tong.visitkorea.or.kr',
-        body: 'Serves the photos. They are loaded for a whole square at once. A photo that isn’t on the phone yet is loaded when you view it.',
+        body: "Serves the photos. They are loaded for a whole square at once. A photo that isn't on the phone yet is loaded when you view it.",
       },
       map: {
         title: 'Mapbox',
@@ -72,19 +72,19 @@ export const about = {
       navigation: {
         title: 'Your navigation app',
         subtitle: 'Only when you open a place in it',
-        body: 'Receives that place’s name and coordinates. If no app opens, KakaoMap’s website receives them instead.',
+        body: "Receives that place's name and coordinates. If no app opens, KakaoMap's website receives them instead.",
       },
       system: {
-        title: 'Your phone’s own services',
+        title: "Your phone's own services",
         subtitle: 'Location and text-to-speech',
-        body: 'They supply your position and read announcements aloud, under your phone’s privacy settings. Some voices work online.',
+        body: "They supply your position and read announcements aloud, under your phone's privacy settings. Some voices work online.",
       },
     },
     storageTitle: 'On this phone',
     storage: {
       stored: {
         title: 'What is kept',
-        body: 'Trips and their paths, notes, covers, posters, saved places, route progress, settings, and copies of place data and photos. None of it goes into cloud backups.',
+        body: 'Trips and their paths, notes, covers, posters, saved places, your collection, settings, and copies of place data and photos. None of it goes into cloud backups.',
       },
       location: {
         title: 'When location is used',

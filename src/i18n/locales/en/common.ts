@@ -8,6 +8,7 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   goHome: 'Go to the map',
+  pickRoad: 'Pick a road',
   routeName: (routeId: string) => `Route ${routeId}`,
   writeFailed: "Couldn't save. Free up some storage and try again.",
   notFoundTitle: 'This road ends here',

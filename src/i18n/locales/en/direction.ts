@@ -10,6 +10,7 @@ const COMPASS_POINTS = [
 ];
 
 export const direction = {
+  title: 'Direction',
   length: (km: string) => `${km} km`,
   driven: (km: string) => `${km} km driven`,
   toward: (town: string) => `Toward ${town}`,
@@ -23,7 +24,7 @@ export const direction = {
   /** `compassIndex` counts eighths of a turn from north. */
   access: (distance: string, compassIndex: number) =>
     `Join it ${distance} ${COMPASS_POINTS[compassIndex] ?? ''}`,
-  navigate: 'Directions',
+  navigate: 'Navigate',
   voice: 'Voice announcements',
   start: 'Start',
   otherTrip: (routeName: string) => `Your trip on ${routeName} is still going`,

@@ -14,6 +14,8 @@ export const driving = {
   openDetail: 'Opens the details of this place',
   waitingTitle: 'Waiting for *GPS*',
   waitingBody: 'An open view of the sky helps.',
+  blockedTitle: 'Location needed to see the road ahead',
+  blockedBody: 'Nothing is announced or recorded until location is back on.',
   idleTitle: 'Just *drive*',
   idleBodyVoice: "You'll hear it when something is ahead.",
   idleBodySilent: "You'll see it here when something is ahead.",

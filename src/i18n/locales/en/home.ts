@@ -9,6 +9,7 @@ export const home = {
   roadCount: (count: number) => `${count} national ${count === 1 ? 'road' : 'roads'} within 15 km`,
   onlyFarRoad: 'No national road within 15 km. This is the nearest.',
   noRoadAnywhere: "Gilmok's roads are on the Korean mainland. See you there.",
+  onRoad: 'Here',
   marketDayHint: (name: string) => `Market day today: ${name}`,
   festivalHint: (name: string, reasonText: string) => `${name} ${reasonText}`,
   relatedHint: (name: string) => `Many people look for this together: ${name}`,

@@ -10,7 +10,7 @@ export const onboarding = {
   stepCount: (stepNumber: number, count: number) => `Step ${stepNumber} of ${count}`,
   requestFailed: "Couldn't ask for permission. You can allow it later in Settings.",
   foregroundLocation: {
-    title: 'See what’s\n*just ahead.*',
+    title: "See what's\n*just ahead.*",
     body: 'Gilmok uses your location to find the national roads near you, and the one place worth a stop 3 to 7 minutes ahead.',
     promptHints: {
       ios: 'Choose “Allow While Using App” and keep Precise on.',
@@ -27,7 +27,7 @@ export const onboarding = {
       android: 'A settings page opens. Choose “Allow all the time”, then come back.',
     },
     granted: 'Gilmok will keep speaking beside other apps',
-    denied: 'The radar will work only while Gilmok is open',
+    denied: 'Announcements will work only while Gilmok is open',
   },
   notifications: {
     title: 'One glance.\n*No nagging.*',

@@ -6,7 +6,7 @@ export const permissions = {
   openSettings: 'Open settings',
   turnOn: 'Turn on',
   allowAlways: 'Allow location all the time?',
-  approximate: 'The radar needs precise location',
-  foregroundOnly: 'The radar works only while Gilmok is open',
+  approximate: 'Announcements need precise location',
+  foregroundOnly: 'Announcements work only while Gilmok is open',
   notificationsOff: 'Notifications are off, so cards stay inside the app',
 };

@@ -47,6 +47,6 @@ export const settings = {
   clearTitle: 'Clear all data?',
   clearBody:
     "This erases your records, route collection, saved places and settings, and ends any trip under way. It can't be undone. Posters you exported stay in Photos.",
-  clearConfirm: 'Erase everything',
-  clearFailed: "Couldn't erase everything. Please try again.",
+  clearConfirm: 'Clear everything',
+  clearFailed: "Couldn't clear everything. Try again.",
 };

@@ -10,6 +10,7 @@ export const common: Strings['common'] = {
   retry: '다시 시도',
   loading: '불러오는 중',
   goHome: '지도로 가기',
+  pickRoad: '길 고르기',
   routeName: (routeId) => `${routeId}번 국도`,
   writeFailed: '저장하지 못했어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
   notFoundTitle: '여기서 길이 끝나요',

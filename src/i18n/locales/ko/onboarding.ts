@@ -2,7 +2,7 @@ import type { Strings } from '../en';
 
 export const onboarding: Strings['onboarding'] = {
   title: '목적지 없이,\n*길 하나만.*',
-  body: '몇 분 앞에 무엇이 있는지, 지나치기 전에 길목이 목소리로 알려 드려요.',
+  body: '몇 분 앞에 무엇이 있는지, 지나치기 전에 음성으로 알려 드려요.',
   noAccount: '가입 없이',
   staysOnPhone: '내 휴대폰에만 저장',
   continue: '계속',
@@ -29,7 +29,7 @@ export const onboarding: Strings['onboarding'] = {
       android: '설정 화면이 열리면 ‘항상 허용’을 고른 뒤 돌아와 주세요.',
     },
     granted: '다른 앱을 쓰는 동안에도 안내할게요',
-    denied: '길목이 열려 있을 때만 안내할게요',
+    denied: '앱이 열려 있을 때만 안내할게요',
   },
   notifications: {
     title: '알림은\n*딱 한 번만.*',

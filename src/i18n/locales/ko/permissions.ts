@@ -9,6 +9,6 @@ export const permissions: Strings['permissions'] = {
   turnOn: '켜기',
   allowAlways: '위치를 항상 허용할까요?',
   approximate: '안내하려면 정확한 위치가 필요해요',
-  foregroundOnly: '길목이 열려 있을 때만 안내해요',
-  notificationsOff: '알림이 꺼져 있어 앱 안에서만 보여요',
+  foregroundOnly: '앱이 열려 있을 때만 안내해요',
+  notificationsOff: '알림이 꺼져 있어 카드는 앱에서만 보여요',
 };

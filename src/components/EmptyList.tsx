@@ -1,22 +1,30 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, EmptyState, Icon } from '../../components/ui';
-import { useStrings } from '../../hooks/useStrings';
-import { spacing } from '../../theme';
+import { useStrings } from '../hooks/useStrings';
+import { spacing } from '../theme';
+import { AppText, Button, EmptyState, Icon, type IconName } from './ui';
 
-export function NoRecords() {
+interface EmptyListProps {
+  icon: IconName;
+  title: string;
+  body: string;
+  privacyNote: string;
+}
+
+/** The empty state of a list that trips fill. */
+export function EmptyList({ privacyNote, ...emptyStateProps }: EmptyListProps) {
   const router = useRouter();
-  const { list } = useStrings().journal;
+  const { common } = useStrings();
   return (
     <View style={styles.container}>
-      <EmptyState icon="book-outline" title={list.emptyTitle} body={list.emptyBody}>
-        <Button icon="navigate" label={list.pickRoad} onPress={() => router.dismissTo('/')} />
+      <EmptyState {...emptyStateProps}>
+        <Button icon="navigate" label={common.pickRoad} onPress={() => router.dismissTo('/')} />
       </EmptyState>
       <View style={styles.privacyNote}>
         <Icon name="lock-closed-outline" size={14} color="foregroundSubtle" />
         <AppText variant="caption" color="foregroundSubtle" style={styles.privacyText}>
-          {list.privacyNote}
+          {privacyNote}
         </AppText>
       </View>
     </View>
