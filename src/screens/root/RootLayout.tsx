@@ -1,5 +1,6 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
 
 import { ToastHost } from '../../components/ui/ToastHost';
 import { useTheme } from '../../hooks/useTheme';
@@ -11,16 +12,23 @@ function LaunchNavigation() {
   return null;
 }
 
-export function RootLayout() {
+/** The native stack paints this background behind each screen, and between two in a transition. */
+function useNavigationTheme(): Theme {
   const { scheme, colors } = useTheme();
+  return useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+}
+
+export function RootLayout() {
+  const navigationTheme = useNavigationTheme();
   return (
-    <>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      />
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={navigationTheme.dark ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false }} />
       <LaunchNavigation />
       <ToastHost />
-    </>
+    </ThemeProvider>
   );
 }
