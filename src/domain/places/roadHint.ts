@@ -20,10 +20,12 @@ interface HintContext {
 }
 
 function getHint(place: Place, { now, sunset, enabledCategories }: HintContext): RoadHint | null {
-  if (!isEligible(place, now, sunset, enabledCategories)) return null;
-  const reason = getReason(place, now, sunset);
-  if (reason && reason.kind !== 'sunset') return { place, reason };
-  return place.hintText ? { place, reason: null } : null;
+  const anyReason = getReason(place, now, sunset);
+  const reason = anyReason?.kind === 'sunset' ? null : anyReason;
+  // Eligibility is checked last, because it parses the opening hours.
+  const hasHint =
+    Boolean(reason ?? place.hintText) && isEligible(place, now, sunset, enabledCategories);
+  return hasHint ? { place, reason } : null;
 }
 
 /** Gives each route at most one hint, time-limited first, from the places that it is nearest to. */
