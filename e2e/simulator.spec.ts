@@ -12,6 +12,19 @@ test('the phone frame keeps the portrait layout in a landscape window', async ({
   await expect.poll(async () => (await button.boundingBox()).width).toBeGreaterThan(300);
 });
 
+test('a mouse drag on a road expands the sheet and opens no road', async ({ page, preview }) => {
+  await preview.open();
+  const road = page.getByRole('button', { name: /Incheon – Donghae/ });
+
+  await road.hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 300, { steps: 15 });
+  await page.mouse.up();
+
+  await expect.poll(async () => (await road.boundingBox())?.y).toBeLessThan(300);
+  await expect(page).toHaveURL('/');
+});
+
 test('the car resumes its trip after a reload', async ({ preview }) => {
   await preview.open();
   await preview.run((dev) => dev.startTrip());

@@ -6,6 +6,7 @@ import { toKoreanTime } from '../../src/domain/time/koreanTime';
 import { useColors } from '../../src/hooks/useTheme';
 import { spacing } from '../../src/theme';
 import { useControls } from './useControls';
+import { useDragCancelsClick } from './useDragCancelsClick';
 
 const FRAME_ID = 'phone-frame';
 const SCREEN_WIDTH = 390;
@@ -21,6 +22,7 @@ export function PhoneFrame({ height, children }: PhoneFrameProps) {
   const colors = useColors();
   const isFramed = height !== null;
   useModalClip(height);
+  useDragCancelsClick();
 
   return (
     <View

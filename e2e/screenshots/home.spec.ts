@@ -21,6 +21,14 @@ test('home', async ({ page, preview, captureState }) => {
   await captureState('home-unsaved-trip');
 });
 
+test('home with the list expanded', async ({ page, preview, captureState }) => {
+  await preview.open();
+  await page.getByRole('button', { name: 'Expand or collapse the road list' }).click();
+  const title = page.getByRole('heading', { name: 'Pick a road' });
+  await expect.poll(async () => (await title.boundingBox()).y).toBeLessThan(200);
+  await captureState('home-expanded');
+});
+
 test('home without a road nearby', async ({ page, preview, captureState }) => {
   await preview.open();
   await preview.run((dev) => dev.simulator.moveTo({ lat: 37.485, lng: 130.905 }));

@@ -151,7 +151,7 @@ test('list of 300 records', async ({ page, preview, captureState }) => {
 
   const list = page.getByTestId('record-list');
   await expect(async () => {
-    await list.evaluate((element) => element.scrollTo({ top: element.scrollHeight }));
+    await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
     await expect(getButton(page, /^Trip 250,/)).toBeAttached({ timeout: 500 });
   }).toPass({ intervals: [0] });
   await scrollToTop(getButton(page, /^Trip 250,/));

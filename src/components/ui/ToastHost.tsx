@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
+import { useColors } from '../../hooks/useTheme';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, spacing } from '../../theme';
 import { Banner } from './Banner';
 import { useBottomPadding } from './Screen';
@@ -9,16 +10,22 @@ import type { ToastAction } from './toast';
 
 type ToastParams = ToastConfigParams<{ action?: ToastAction } | undefined>;
 
-function renderToast({ type, text1, props, isVisible, hide }: ToastParams) {
+/** A coloured border sets the toast apart from the cards that it covers. */
+function ToastBanner({ type, text1, props, isVisible, hide }: ToastParams) {
+  const colors = useColors();
   if (!text1 || !isVisible) return null;
   const action = props?.action;
+  const color = type === 'error' ? 'destructive' : 'positive';
   return (
     <View role="alert" style={styles.toast}>
       <Banner
         icon={type === 'error' ? 'alert-circle' : 'checkmark-circle'}
-        color={type === 'error' ? 'destructive' : 'positive'}
+        color={color}
         message={text1}
-        style={styles.banner}
+        style={[
+          styles.banner,
+          { backgroundColor: colors.surfaceRaised, borderColor: colors[color] },
+        ]}
         action={
           action && {
             label: action.label,
@@ -33,6 +40,8 @@ function renderToast({ type, text1, props, isVisible, hide }: ToastParams) {
   );
 }
 
+const renderToast = (params: ToastParams) => <ToastBanner {...params} />;
+
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export function ToastHost() {
@@ -43,5 +52,5 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   banner: { justifyContent: 'center', minHeight: 52 },
-  toast: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: spacing.lg },
+  toast: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: spacing.md },
 });

@@ -28,8 +28,11 @@ const LONG_NAME_LENGTH = { ko: 16, en: 30 };
 function CardSummary({ card, isCompact }: { card: Card; isCompact: boolean }) {
   const strings = useStrings();
   const language = useLanguage();
+  const { isLandscape } = useScreenSize();
   const { place, category, reason, etaMin, side, lateralOffsetM } = card;
   const isNameLong = getPlaceName(place.name, language).length > LONG_NAME_LENGTH[language];
+  const nameVariant = isCompact ? 'title' : 'headline';
+  const longNameVariant = isCompact ? 'subtitle' : 'title';
   const offsetText =
     lateralOffsetM < BESIDE_ROAD_DISTANCE_M
       ? strings.driving.besideRoad
@@ -49,8 +52,8 @@ function CardSummary({ card, isCompact }: { card: Card; isCompact: boolean }) {
       </View>
       <PlaceName
         name={place.name}
-        variant={isNameLong || isCompact ? 'title' : 'headline'}
-        numberOfLines={isCompact ? 3 : 4}
+        variant={isNameLong ? longNameVariant : nameVariant}
+        numberOfLines={isCompact || isLandscape ? 2 : 4}
       />
       {reason && (
         <AppText

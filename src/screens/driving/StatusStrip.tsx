@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenSize } from '../../components/ScreenSize';
 import { IconButton, RouteShield, Statistic } from '../../components/ui';
 import { getKoreanDate, MINUTE_MS } from '../../domain/time/koreanTime';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -13,7 +14,8 @@ import { spacing } from '../../theme';
 
 const NO_VALUE = '–';
 
-/** Larger figures would run together at 320 dp. */
+/** Beside two shields, larger figures would run together. */
+const NARROW_SCREEN_WIDTH = 360;
 const MAX_FONT_SCALE = 1.1;
 
 /** Both shields of a shared stretch; off the national roads, the last one in outline. */
@@ -54,9 +56,10 @@ export function StatusStrip({ isVertical }: { isVertical: boolean }) {
   const sunset = useAppSelector((state) => position && selectNextSunset(state, position, now));
   const isTomorrow = sunset && getKoreanDate(sunset) !== getKoreanDate(now);
   const isSpeedKnown = position && now - position.at < MINUTE_MS;
+  const rowVariant = useScreenSize().width < NARROW_SCREEN_WIDTH ? 'subtitle' : 'title';
   const figureProps = {
     align: isVertical ? 'left' : 'center',
-    variant: isVertical ? 'display' : 'title',
+    variant: isVertical ? 'display' : rowVariant,
     maxFontScale: MAX_FONT_SCALE,
   } as const;
 

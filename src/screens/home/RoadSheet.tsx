@@ -1,11 +1,18 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheet,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import { useMemo, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomPadding } from '../../components/ui';
+import { Touchable, useBottomPadding } from '../../components/ui';
+import { useStrings } from '../../hooks/useStrings';
 import { useColors } from '../../hooks/useTheme';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
+
+const HANDLE_HEIGHT = 24;
 
 /** Replaces the sheet in landscape. */
 export function RoadSidePanel({ children }: PropsWithChildren) {
@@ -27,11 +34,36 @@ export function RoadSidePanel({ children }: PropsWithChildren) {
   );
 }
 
+/** The library's handle only drags, and it and its background have English screen-reader labels. */
+function SheetHandle() {
+  const backgroundColor = useColors().mapRoad;
+  const { home } = useStrings();
+  const { animatedIndex, expand, collapse } = useBottomSheet();
+  return (
+    <Touchable
+      aria-label={home.resizeList}
+      hitSlop={(MIN_TARGET_SIZE - HANDLE_HEIGHT) / 2}
+      onPress={() => (animatedIndex.get() < 0.5 ? expand() : collapse())}
+      style={styles.handle}
+    >
+      <View style={[styles.indicator, { backgroundColor }]} />
+    </Touchable>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const { background, outline } = useColors();
+  return (
+    <View
+      style={[style, styles.background, { backgroundColor: background, borderColor: outline }]}
+    />
+  );
+}
+
 export function RoadSheet({
   collapsedHeight,
   children,
 }: PropsWithChildren<{ collapsedHeight: number }>) {
-  const colors = useColors();
   const topInset = useSafeAreaInsets().top + MIN_TARGET_SIZE + spacing.md;
   const paddingBottom = useBottomPadding();
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
@@ -43,11 +75,8 @@ export function RoadSheet({
       enableDynamicSizing={false}
       snapPoints={snapPoints}
       topInset={topInset}
-      backgroundStyle={[
-        styles.background,
-        { backgroundColor: colors.background, borderColor: colors.outline },
-      ]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.mapRoad }]}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         {children}
@@ -57,8 +86,14 @@ export function RoadSheet({
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radii.xl, borderWidth: 1, marginHorizontal: -1 },
-  handle: { width: 36 },
+  background: {
+    borderRadius: radii.xl,
+    borderWidth: 1,
+    marginHorizontal: -1,
+    pointerEvents: 'none',
+  },
+  handle: { alignItems: 'center', justifyContent: 'center', height: HANDLE_HEIGHT },
+  indicator: { width: 36, height: 4, borderRadius: radii.full },
   content: {
     alignSelf: 'center',
     width: '100%',

@@ -56,6 +56,7 @@ function JournalEditor({ record }: { record: TripRecord }) {
     >
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         style={isBusy && styles.inert}

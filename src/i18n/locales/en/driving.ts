@@ -10,7 +10,7 @@ export const driving = {
   besideRoad: 'right by the road',
   dismiss: 'Dismiss',
   navigate: 'Navigate',
-  visitRecorded: 'Added to your trip',
+  visitRecorded: 'Stop added',
   openDetail: 'Opens the details of this place',
   waitingTitle: 'Waiting for *GPS*',
   waitingBody: 'An open view of the sky helps.',

@@ -4,6 +4,7 @@ export const home = {
   collection: 'Collection',
   savedPlaces: 'Saved places',
   settings: 'Settings',
+  resizeList: 'Expand or collapse the road list',
   yourPosition: 'Your position',
   locating: 'Finding where you are…',
   roadCount: (count: number) => `${count} national ${count === 1 ? 'road' : 'roads'} within 15 km`,

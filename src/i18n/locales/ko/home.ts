@@ -6,6 +6,7 @@ export const home: Strings['home'] = {
   collection: '수집',
   savedPlaces: '저장한 곳',
   settings: '설정',
+  resizeList: '국도 목록 펼치기 또는 접기',
   yourPosition: '내 위치',
   locating: '위치를 찾고 있어요…',
   roadCount: (count) => `15 km 안에 국도 ${count}개`,

@@ -15,7 +15,7 @@ export const journal: Strings['journal'] = {
     title: '기록',
     collection: '수집',
     emptyTitle: '아직 여행이 없어요\n길을 골라 떠나 보세요',
-    emptyBody: '여행을 마치면 달린 길과 들른 곳이 포스터와 함께 여기에 남아요.',
+    emptyBody: '달린 길과 들른 곳이 포스터와 함께 남아요.',
     privacyNote: '기록은 이 휴대폰에만 남아요.',
     unsaved: '아직 저장 전',
     stopCount: (count) => `들른 곳 ${count}`,
@@ -63,7 +63,7 @@ export const journal: Strings['journal'] = {
   },
   poster: {
     title: '포스터',
-    description: '달린 길을 한 장에 담았어요. 인쇄해도 선명해요.',
+    description: '달린 길을 한 장에 담았어요.\n인쇄해도 선명해요.',
     view: '포스터 보기',
     export: '포스터 내보내기',
     exported: '포스터를 사진 앱에 담았어요',
