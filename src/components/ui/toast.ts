@@ -1,4 +1,5 @@
-import Toast from 'react-native-toast-message';
+import { AccessibilityInfo } from 'react-native';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 export interface ToastAction {
   label: string;
@@ -7,15 +8,20 @@ export interface ToastAction {
 
 const LONG_VISIBILITY_MS = 6000;
 
+function showToast(message: string, options: ToastShowParams): void {
+  Toast.show({ text1: message, ...options });
+  // VoiceOver has no live regions.
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function showErrorToast(message: string): void {
-  Toast.show({ type: 'error', text1: message, visibilityTime: LONG_VISIBILITY_MS });
+  showToast(message, { type: 'error', visibilityTime: LONG_VISIBILITY_MS });
 }
 
 /** A toast with an `action`, such as undo, stays longer and appears within reach of the thumb. */
 export function showSuccessToast(message: string, action?: ToastAction): void {
-  Toast.show({
+  showToast(message, {
     type: 'success',
-    text1: message,
     ...(action && { props: { action }, position: 'bottom', visibilityTime: LONG_VISIBILITY_MS }),
   });
 }

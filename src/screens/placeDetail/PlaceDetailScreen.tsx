@@ -86,7 +86,7 @@ export function PlaceDetailScreen() {
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },
   photoBlock: { gap: spacing.xs },
-  photo: { aspectRatio: 16 / 9, maxHeight: 220, width: '100%', borderRadius: radii.xl },
+  photo: { height: 204, borderRadius: radii.xl },
   backButton: { position: 'absolute', top: spacing.md, left: spacing.lg },
   actions: { flexDirection: 'row', gap: spacing.sm },
   mainAction: { flex: 1 },

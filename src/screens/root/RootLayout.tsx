@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type Theme } from 'expo-
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 
+import { ScreenSizeProvider } from '../../components/ScreenSize';
 import { ToastHost } from '../../components/ui/ToastHost';
 import { useTheme } from '../../hooks/useTheme';
 import { useLaunchNavigation } from './useLaunchNavigation';
@@ -24,11 +25,13 @@ function useNavigationTheme(): Theme {
 export function RootLayout() {
   const navigationTheme = useNavigationTheme();
   return (
-    <ThemeProvider value={navigationTheme}>
-      <StatusBar style={navigationTheme.dark ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false }} />
-      <LaunchNavigation />
-      <ToastHost />
-    </ThemeProvider>
+    <ScreenSizeProvider>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style={navigationTheme.dark ? 'light' : 'dark'} />
+        <Stack screenOptions={{ headerShown: false }} />
+        <LaunchNavigation />
+        <ToastHost />
+      </ThemeProvider>
+    </ScreenSizeProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { createPlace } from '../../../dev/fixtures/createPlace';
 import { flushUpdates, pressButton, renderApp } from '../../../dev/testing/renderApp';
@@ -47,6 +48,12 @@ it('removes a place with an accessibility action', async () => {
   await flushUpdates();
 
   expect(listNames()).toEqual(['Older Pier']);
+});
+
+it('tells a screen reader of a removal', async () => {
+  await renderWithPlaces();
+  await removeOlderPlace();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Removed Older Pier');
 });
 
 it('returns a place to its position on Undo', async () => {
