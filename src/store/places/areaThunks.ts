@@ -159,8 +159,10 @@ export const refreshAreas =
     const gridKeys = [...new Set([...radarGridKeys, ...(position ? [getGridKey(position)] : [])])];
     if (gridKeys.length === 0) return 'noLocation';
     await dispatch(restoreAreas(gridKeys));
+    // One time for all cells, so that they share the lists that are requested again.
+    const freshAfter = clock.getNow();
     const answers = await Promise.all(
-      gridKeys.map((gridKey) => dispatch(fetchArea(gridKey, REFRESH_TIMEOUT_MS, clock.getNow()))),
+      gridKeys.map((gridKey) => dispatch(fetchArea(gridKey, REFRESH_TIMEOUT_MS, freshAfter))),
     );
     return answers.every(Boolean) ? 'done' : 'failed';
   };
