@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
 
 import type { StoreServices } from '../services/interfaces';
 import { createAppStorage } from '../services/storage/appStorage';
@@ -8,7 +9,6 @@ import { handleBackgroundFixes } from './location/locationUpdates';
 import { handleConnectivityChange } from './places/areaThunks';
 import { rootReducer } from './rootReducer';
 import { deviceLanguageDetected } from './settings/settingsSlice';
-import { createTaskQueue } from './taskQueue';
 import type { ThunkContext } from './types';
 
 export type AppStore = ReturnType<typeof createAppStore>;
@@ -24,9 +24,9 @@ export function createAppStore(services: StoreServices) {
       store.dispatch(unreadableDataFound());
     }),
     runtime: {
-      enqueueWrite: createTaskQueue(),
-      enqueueLocationChange: createTaskQueue(),
-      enqueueNotificationChange: createTaskQueue(),
+      writeMutex: new Mutex(),
+      locationMutex: new Mutex(),
+      notificationMutex: new Mutex(),
       pendingDownloads: new Set(),
       isWatchingLocation: false,
     },

@@ -7,7 +7,7 @@ import type { AppThunk } from './types';
  */
 export function enqueueWrite<Result>(thunk: AppThunk<Result>): AppThunk<Result> {
   return (dispatch, getState, { runtime }) =>
-    runtime.enqueueWrite(async () => {
+    runtime.writeMutex.runExclusive(async () => {
       if (getState().app.status !== 'ready') await dispatch(openStorage());
       return dispatch(thunk);
     });

@@ -1,16 +1,16 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Mutex } from 'async-mutex';
 
 import type { StoreServices } from '../services/interfaces';
 import type { AppStorage } from '../services/storage/appStorage';
 import type { rootReducer } from './rootReducer';
-import type { TaskQueue } from './taskQueue';
 
 /** Work in progress, which cannot be held in the serialisable state. */
 export interface Runtime {
-  /** Every change to the user's stored data passes through this queue, fixes included. */
-  enqueueWrite: TaskQueue;
-  enqueueLocationChange: TaskQueue;
-  enqueueNotificationChange: TaskQueue;
+  /** Held for every change to the user's stored data, fixes included. It is not reentrant. */
+  writeMutex: Mutex;
+  locationMutex: Mutex;
+  notificationMutex: Mutex;
   /** Area requests and their photos, which a background job waits for. None rejects. */
   pendingDownloads: Set<Promise<unknown>>;
   isWatchingLocation: boolean;

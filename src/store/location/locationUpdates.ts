@@ -64,7 +64,7 @@ const syncBackgroundUpdates =
 export const syncLocationUpdates =
   (): AppThunk =>
   (dispatch, _getState, { runtime }) =>
-    runtime.enqueueLocationChange(async () => {
+    runtime.locationMutex.runExclusive(async () => {
       await logOnFailure('syncWatcher', dispatch(syncWatcher()));
       await logOnFailure('syncBackgroundUpdates', dispatch(syncBackgroundUpdates()));
     });

@@ -65,7 +65,7 @@ const markCardNotified = (): AppThunk<string | null> =>
 const showNotification =
   (placeId: string): AppThunk =>
   (_dispatch, getState, { notifications, runtime }) =>
-    runtime.enqueueNotificationChange(async () => {
+    runtime.notificationMutex.runExclusive(async () => {
       const state = getState();
       const card = selectBackgroundCard(state);
       if (card?.place.placeId !== placeId) return;
@@ -90,7 +90,7 @@ export const notifyCard = (): AppThunk => async (dispatch) => {
 export const dismissNotification =
   (): AppThunk =>
   (_dispatch, _getState, { notifications, runtime }) =>
-    runtime.enqueueNotificationChange(() =>
+    runtime.notificationMutex.runExclusive(() =>
       logOnFailure('notifications.dismiss', notifications.dismiss()),
     );
 
