@@ -1,10 +1,9 @@
+import { CORRIDOR_RADIUS_M } from '../radar/corridor';
 import { findNearbyRoutes } from '../roads/nearbyRoutes';
 import type { RoadNetwork, RouteId } from '../roads/types';
 import type { EpochMs } from '../time/koreanTime';
 import { getReason, isEligible } from './eligibility';
 import type { Category, Place, Reason } from './place';
-
-const MAX_ROAD_DISTANCE_M = 2000;
 
 /** A place worth naming in the road list. With no `reason`, visitors look for it with others. */
 export interface RoadHint {
@@ -38,7 +37,7 @@ export function findRoadHints(
   for (const hint of hints.sort(
     (first, second) => Number(!first.reason) - Number(!second.reason),
   )) {
-    const [route] = findNearbyRoutes(context.network, hint.place, MAX_ROAD_DISTANCE_M);
+    const [route] = findNearbyRoutes(context.network, hint.place, CORRIDOR_RADIUS_M);
     if (route && !hintByRouteId.has(route.routeId)) hintByRouteId.set(route.routeId, hint);
   }
   return hintByRouteId;

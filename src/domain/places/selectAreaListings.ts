@@ -1,5 +1,6 @@
 import { getGridBounds, getGridKey, type GridKey } from '../geo/grid';
 import type { Coordinate } from '../geo/types';
+import { CORRIDOR_RADIUS_M } from '../radar/corridor';
 import type { RoadNetwork } from '../roads/types';
 import { DAY_MS, type EpochMs, getKoreanDate } from '../time/koreanTime';
 import { compareByRegistration, getPlaceId, isMarket, type Listing } from './listing';
@@ -8,7 +9,6 @@ import { hasSunsetView, isSunsetViewpoint } from './sunsetView';
 import { listVenueFestivals, type StandardFestival } from './venueFestivals';
 
 const MAX_LISTINGS_PER_AREA = 30;
-const MAX_ROAD_DISTANCE_M = 2000;
 /** Rows just outside a cell take part in its joins, so that neighbouring cells agree. */
 const JOIN_MARGIN_DEG = 0.025;
 /** An area is cached into tomorrow, which can be a Monday whose week ends six days later. */
@@ -80,7 +80,7 @@ export function selectAreaListings(
   const listingsById = new Map<string, Listing>();
   for (const listing of candidates) {
     if (listingsById.size === MAX_LISTINGS_PER_AREA) break;
-    if (roadNetwork.findNearbyEdges(listing, MAX_ROAD_DISTANCE_M).length > 0) {
+    if (roadNetwork.findNearbyEdges(listing, CORRIDOR_RADIUS_M).length > 0) {
       listingsById.set(getPlaceId(listing), listing);
     }
   }

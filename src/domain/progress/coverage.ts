@@ -1,5 +1,5 @@
 import type { Coordinate, Line } from '../geo/types';
-import { memoizeByKey } from '../radar/memoize';
+import { memoizeByKey } from '../memoize';
 import { getPointAtOffset, listSectionMiddles, sliceEdge } from '../roads/edgeGeometry';
 import type { EdgeSpan, RoadEdge, RoadNetwork, RouteId } from '../roads/types';
 

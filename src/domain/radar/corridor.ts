@@ -1,8 +1,8 @@
 import { getBoundsAround, getDistanceM } from '../geo/distance';
 import { getGridBounds, type GridKey, listGridKeys } from '../geo/grid';
 import type { Coordinate } from '../geo/types';
+import { memoizeByKey } from '../memoize';
 import type { Place } from '../places/place';
-import { memoizeByKey } from './memoize';
 import { findNearestPathPoint, getPathPoint, type Path, type PathProjection } from './pathGeometry';
 
 /** A place counts when it is at most this far from the road ahead. */

@@ -1,10 +1,10 @@
 import type { Line } from '../geo/types';
+import { memoizeByKey } from '../memoize';
 import { sliceEdge } from '../roads/edgeGeometry';
 import { getItem } from '../roads/getItem';
 import { getNodeOffsetM } from '../roads/roadGraph';
 import type { EdgeSpan, RoadNetwork, RoadPosition, RouteId } from '../roads/types';
 import { getFollowedRouteId, selectContinuation } from './continuation';
-import { memoizeByKey } from './memoize';
 import { createPath } from './pathGeometry';
 import type { Lookahead, LookaheadLeg, RadarState } from './radarState';
 

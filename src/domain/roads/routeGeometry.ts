@@ -1,5 +1,6 @@
 import { getLinesBounds } from '../geo/bounds';
 import type { Bounds, Coordinate, Line } from '../geo/types';
+import { memoizeByKey } from '../memoize';
 import { getNodeCoordinate, isEdgeOnRoute } from './roadGraph';
 import { findRoute } from './routeCatalogue';
 import { findRouteEndNodes } from './routeEnds';
@@ -50,11 +51,11 @@ function createUnknownRouteError(routeId: RouteId): RangeError {
 function memoizeByRoute<Result extends object>(
   compute: (network: RoadNetwork, routeId: RouteId) => Result,
 ) {
-  const resultsByNetwork = new WeakMap<RoadNetwork, Map<RouteId, Result>>();
+  const getResultByRoute = memoizeByKey<RoadNetwork, [], Map<RouteId, Result>>(() => new Map());
   return (network: RoadNetwork, routeId: RouteId): Result => {
-    const resultByRoute = resultsByNetwork.get(network) ?? new Map<RouteId, Result>();
+    const resultByRoute = getResultByRoute(network);
     const result = resultByRoute.get(routeId) ?? compute(network, routeId);
-    resultsByNetwork.set(network, resultByRoute.set(routeId, result));
+    resultByRoute.set(routeId, result);
     return result;
   };
 }
