@@ -60,11 +60,6 @@ export async function renderWithTrip(
   };
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
-
 /** Jest lays nothing out, so this sends the layout event that a poster capture waits for. */
 export async function layOutOffscreenPoster(): Promise<void> {
   const view = screen.getByTestId('offscreen-poster', { includeHiddenElements: true });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderWithTrip } from '../../../dev/testing/journalTrips';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { renderWithTrip } from '../../../dev/testing/journalTrips';
+import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 
 const getDetailUrl = (tripId: string) => `/records/${tripId}`;
 

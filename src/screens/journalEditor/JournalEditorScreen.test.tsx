@@ -3,12 +3,11 @@ import { router } from 'expo-router';
 
 import {
   layOutOffscreenPoster,
-  pressButton,
   renderWithTrip,
   STOP_PLACE,
   type TripOptions,
 } from '../../../dev/testing/journalTrips';
-import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
+import { flushUpdates, pressButton, renderApp } from '../../../dev/testing/renderApp';
 import { offsetFromStart, START } from '../../../dev/testing/testRoads';
 import { DOUBLE_TAP_WINDOW_MS } from '../../hooks/useIsInDoubleTapWindow';
 

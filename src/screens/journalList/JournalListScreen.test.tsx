@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp, getRelaunchOptions } from '../../../dev/testing/createTestApp';
-import { pressButton, recordTrip, renderWithTrip } from '../../../dev/testing/journalTrips';
-import { flushUpdates, renderApp } from '../../../dev/testing/renderApp';
+import { recordTrip, renderWithTrip } from '../../../dev/testing/journalTrips';
+import { flushUpdates, pressButton, renderApp } from '../../../dev/testing/renderApp';
 import { DAY_MS } from '../../domain/time/koreanTime';
 import { storageKeys } from '../../services/storage/storageKeys';
 import { selectListedRecords } from '../../store/records/recordsSlice';

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 
-import {
-  layOutOffscreenPoster,
-  pressButton,
-  renderWithTrip,
-} from '../../../dev/testing/journalTrips';
-import { flushUpdates } from '../../../dev/testing/renderApp';
+import { layOutOffscreenPoster, renderWithTrip } from '../../../dev/testing/journalTrips';
+import { flushUpdates, pressButton } from '../../../dev/testing/renderApp';
 
 const renderPoster = () => renderWithTrip((tripId) => `/records/${tripId}/poster`, { draft: {} });
 
